@@ -1,0 +1,3 @@
+import { generateLanguageNames } from './languageNames';
+
+generateLanguageNames();

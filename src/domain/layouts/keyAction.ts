@@ -1,0 +1,18 @@
+export type KeyPage = 'letters' | 'symbols' | 'moreSymbols';
+
+export type ShiftState = 'off' | 'on' | 'locked';
+
+/** What a key or a gesture asks the keyboard to do. */
+export type KeyAction =
+  /** Carries both forms, because Shift can change between a render and the next touch. */
+  | { type: 'text'; text: string; shiftedText: string }
+  | { type: 'space' }
+  | { type: 'backspace' }
+  | { type: 'shift' }
+  | { type: 'capsLock' }
+  | { type: 'action' }
+  | { type: 'page'; page: KeyPage }
+  | { type: 'toggleLatin' }
+  | { type: 'switchKeyboard' }
+  /** `stepCount` is in graphemes on screen: left if negative, right if positive. */
+  | { type: 'moveCursor'; stepCount: number };

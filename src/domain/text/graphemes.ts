@@ -1,0 +1,36 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+export { countGraphemes };
+
+/** Above the longest emoji sequence (15 UTF-16 code units) and any natural cluster. */
+const MAX_GRAPHEME_CODE_UNITS = 32;
+
+/** Stops at `maxLength`, so the time does not depend on the size of `text`. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  if (text.length <= maxLength) return false;
+  if (text.length > maxLength * MAX_GRAPHEME_CODE_UNITS) return true;
+
+  const graphemes = splitGraphemes(text);
+  for (let graphemeCount = 0; graphemeCount <= maxLength; graphemeCount += 1) {
+    if (graphemes.next().done) return false;
+  }
+  return true;
+}
+
+/** Returns the first `maxLength` graphemes of `text` without segmenting the rest. */
+export function takeGraphemes(text: string, maxLength: number): string {
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(text.slice(0, maxLength * MAX_GRAPHEME_CODE_UNITS))) {
+    if (graphemes.length === maxLength) break;
+    graphemes.push(grapheme);
+  }
+  return graphemes.join('');
+}
+
+/** Returns the last grapheme of `text`, or `''` if `text` is empty. */
+export function getLastGrapheme(text: string): string {
+  // A boundary depends on the preceding characters (flags pair up from the left), so
+  // segmentation starts at the last space, which always starts a grapheme.
+  const lastWord = text.slice(Math.max(0, text.lastIndexOf(' ')));
+  return [...splitGraphemes(lastWord)].at(-1) ?? '';
+}

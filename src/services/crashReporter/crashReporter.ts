@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws and never blocks. */
+  notify(error: unknown): void;
+}

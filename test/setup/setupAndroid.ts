@@ -1,0 +1,10 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Without Nitro, MMKV keeps its instances in memory.
+jest.mock('react-native-nitro-modules', () => ({}));
+// expo-router/testing-library installs this incomplete mock; the real module runs under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
