@@ -1,0 +1,26 @@
+import type { LanguageCode } from '@/constants/languages';
+
+const LETTER_PATTERN = /\p{L}/u;
+/** "ß" is excluded because German text in capitals often keeps it. */
+const NON_CAPITAL_LETTER_PATTERN = /(?!ß)[\p{Ll}\p{Lo}]/u;
+const TWO_CAPITALS_PATTERN = /\p{Lu}\P{Lu}*\p{Lu}/u;
+
+export function hasLetters(text: string): boolean {
+  return LETTER_PATTERN.test(text);
+}
+
+/** A single capital, such as "I", is ordinary sentence case. */
+export function isAllCapitals(text: string): boolean {
+  return !NON_CAPITAL_LETTER_PATTERN.test(text) && TWO_CAPITALS_PATTERN.test(text);
+}
+
+export function convertToSentenceCase(text: string, languageCode: LanguageCode): string {
+  return text
+    .toLocaleLowerCase(languageCode)
+    .replace(LETTER_PATTERN, (letter) => letter.toLocaleUpperCase(languageCode));
+}
+
+/** Chinese and Japanese put no space between words or sentences. */
+export function getWordSeparator(languageCode: LanguageCode): string {
+  return languageCode === 'zh' || languageCode === 'ja' ? '' : ' ';
+}
