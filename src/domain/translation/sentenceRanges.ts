@@ -9,8 +9,11 @@ export interface TextRange {
 const LINE_PATTERN = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
 /** Indentation, quote markers, and a bullet or list number. */
 const LINE_PREFIX_PATTERN = /^[\s>]*(?:(?:[-*•–]|\d{1,2}[.)])\s+)?/;
-/** Full-width terminators need no following space. Closing quotes stay with their sentence. */
-const TERMINATOR_PATTERN = /[.!?…।॥؟۔]+["'”’»)\]]*\s+|[。！？]+[”’」』）]*\s*/g;
+/**
+ * Full-width terminators need no following space. Closing quotes stay with their sentence. The
+ * lookbehind keeps a long run of punctuation from taking quadratic time.
+ */
+const TERMINATOR_PATTERN = /(?<![.!?…।॥؟۔])[.!?…।॥؟۔]+["'”’»)\]]*\s+|[。！？]+[”’」』）]*\s*/g;
 const LAST_WORD_PATTERN = /[^\s("'¿¡]*$/;
 const LOWERCASE_PATTERN = /\p{Ll}/u;
 /** An initial ("J"), or a dotted abbreviation ("e.g", "p.m"). */
