@@ -15,7 +15,9 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: nodeDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }] },
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }],
+      },
       moduleNameMapper,
       modulePathIgnorePatterns,
     },

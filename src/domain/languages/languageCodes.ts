@@ -15,3 +15,14 @@ export function parseLanguageTag(languageTag: string): LanguageCode | null {
   const candidate = LANGUAGE_ALIASES[primarySubtag] ?? primarySubtag;
   return LANGUAGE_CODES.find((languageCode) => languageCode === candidate) ?? null;
 }
+
+/** Returns the first of the phone's languages that is in `supportedLanguages`, or else English. */
+export function selectPreferredLanguage<Language extends LanguageCode>(
+  languageTags: readonly string[],
+  supportedLanguages: readonly Language[],
+): Language | 'en' {
+  const matches = languageTags
+    .map(parseLanguageTag)
+    .map((languageCode) => supportedLanguages.find((supported) => supported === languageCode));
+  return matches.find((languageCode) => languageCode !== undefined) ?? 'en';
+}

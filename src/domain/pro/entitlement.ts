@@ -15,7 +15,11 @@ export interface Entitlement extends PurchaseStatus {
   verifiedAt: string | null;
 }
 
-export function createEntitlement(status: PurchaseStatus, previous: Entitlement, now: Date): Entitlement {
+export function createEntitlement(
+  status: PurchaseStatus,
+  previous: Entitlement,
+  now: Date,
+): Entitlement {
   // The store does not list an ended subscription, so its absence after a purchase means expiry.
   const hasEnded = status.state === 'none' && ['active', 'expired'].includes(previous.state);
   return {
@@ -24,4 +28,11 @@ export function createEntitlement(status: PurchaseStatus, previous: Entitlement,
     isPro: status.state === 'active',
     verifiedAt: now.toISOString(),
   };
+}
+
+/** A `verifiedAt` in the future counts as unverified, so setting the clock back gains nothing. */
+export function isVerifiedWithin(entitlement: Entitlement, maxAgeMs: number, now: Date): boolean {
+  if (entitlement.verifiedAt === null) return false;
+  const ageMs = now.getTime() - Date.parse(entitlement.verifiedAt);
+  return ageMs >= 0 && ageMs <= maxAgeMs;
 }

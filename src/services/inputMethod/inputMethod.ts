@@ -15,6 +15,8 @@ export interface InputSession extends SelectionRange {
   editorAction: EditorAction;
   /** False if the field asks for no suggestions. */
   allowsSuggestions: boolean;
+  /** The orientation of the screen. Rotation reports a restart with the new value. */
+  isLandscape: boolean;
   /** True if this session was started before: after rotation, or when the app reset its field. */
   isRestart: boolean;
 }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { useTheme } from '@/contexts/theme';
+import type { ColorToken } from '@/styles/colors';
+
+const VARIANT_CLASSES = {
+  title: 'font-display text-[30px] leading-[36px]',
+  heading: 'font-display text-[21px] leading-[26px]',
+  body: 'font-body text-[15px] leading-[21px]',
+  strong: 'font-strong text-[15px] leading-[21px]',
+  secondary: 'font-body text-[13px] leading-[18px]',
+  label: 'font-strong text-[13px] leading-[18px]',
+  caption: 'font-body text-[11px] leading-[14px]',
+  // The user's own text is in the system font, which covers every script.
+  message: 'text-[16px] leading-[22px]',
+  result: 'text-[16px] font-semibold leading-[22px]',
+  largeResult: 'text-[19px] font-semibold leading-[26px]',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** `muted` for the secondary and caption variants, otherwise `foreground`. */
+  color?: ColorToken;
+}
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'secondary' || variant === 'caption' ? 'muted' : 'foreground',
+  className = '',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={[{ color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
