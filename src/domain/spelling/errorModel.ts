@@ -1,0 +1,101 @@
+import { createKeyDistance, type LetterRows } from './keyDistance';
+import { APOSTROPHE, areSimilarConsonants, isVowel, stripDiacritics } from './letters';
+
+/** The cost of each typing or spelling error, in the unit of word costs (see `COST_SCALE`). */
+export const EDIT_COSTS = {
+  missingDiacritic: 8,
+  wrongDiacritic: 30,
+  adjacentKey: 46,
+  diagonalKey: 54,
+  wrongVowel: 52,
+  similarConsonant: 58,
+  wrongLetter: 90,
+  missingApostrophe: 10,
+  missingDouble: 26,
+  missingVowel: 42,
+  missingConsonant: 52,
+  extraDouble: 36,
+  extraApostrophe: 40,
+  extraVowel: 58,
+  extraAdjacentKey: 66,
+  extraLetter: 72,
+  transposition: 44,
+  /** Added to an error in the first letter, which people rarely misspell. */
+  firstLetter: 20,
+};
+
+const MAX_ADJACENT_DISTANCE = 1.2;
+const MAX_DIAGONAL_DISTANCE = 1.5;
+
+/** The edit costs for one typed word. */
+export interface WordEditCosts {
+  /** By typed index, then by the symbol that was intended. A match costs 0. */
+  substitutions: readonly Uint8Array[];
+  /** By typed index, for a letter that does not belong in the word. */
+  insertions: readonly number[];
+  /** By the symbol that was left out. */
+  omissions: Uint8Array;
+}
+
+/** `letters` is the trie's alphabet by symbol. The returned function takes a lowercase word. */
+export function createErrorModel(
+  letters: readonly string[],
+  letterRows: LetterRows,
+  locale: string,
+): (typedWord: string) => WordEditCosts {
+  const getKeyDistance = createKeyDistance(letterRows);
+  const lowercaseLetters = letters.map((letter) => letter.toLocaleLowerCase(locale));
+  const omissions = Uint8Array.from(lowercaseLetters, getOmissionCost);
+  const substitutionsByLetter = new Map<string, Uint8Array>();
+
+  function getSubstitutions(typedLetter: string): Uint8Array {
+    const costs =
+      substitutionsByLetter.get(typedLetter) ??
+      Uint8Array.from(lowercaseLetters, (letter) =>
+        letter ? getSubstitutionCost(typedLetter, letter, getKeyDistance(typedLetter, letter)) : 0,
+      );
+    substitutionsByLetter.set(typedLetter, costs);
+    return costs;
+  }
+
+  function getInsertionCost(letter: string, index: number, typedLetters: string[]): number {
+    const previousLetter = typedLetters[index - 1];
+    if (letter === previousLetter) return EDIT_COSTS.extraDouble;
+    if (letter === APOSTROPHE) return EDIT_COSTS.extraApostrophe;
+    if (isVowel(stripDiacritics(letter))) return EDIT_COSTS.extraVowel;
+    const isBesideNeighbor = [previousLetter, typedLetters[index + 1]].some(
+      (neighbor) => neighbor && getKeyDistance(letter, neighbor) <= MAX_ADJACENT_DISTANCE,
+    );
+    return isBesideNeighbor ? EDIT_COSTS.extraAdjacentKey : EDIT_COSTS.extraLetter;
+  }
+
+  return (typedWord) => {
+    const typedLetters = [...typedWord];
+    return {
+      substitutions: typedLetters.map(getSubstitutions),
+      insertions: typedLetters.map(getInsertionCost),
+      omissions,
+    };
+  };
+}
+
+function getOmissionCost(letter: string): number {
+  if (letter === APOSTROPHE) return EDIT_COSTS.missingApostrophe;
+  return isVowel(stripDiacritics(letter)) ? EDIT_COSTS.missingVowel : EDIT_COSTS.missingConsonant;
+}
+
+function getSubstitutionCost(typedLetter: string, letter: string, keyDistance: number): number {
+  if (typedLetter === letter) return 0;
+  const typedBase = stripDiacritics(typedLetter);
+  const base = stripDiacritics(letter);
+  if (typedLetter === base) return EDIT_COSTS.missingDiacritic;
+  if (typedBase === base) return EDIT_COSTS.wrongDiacritic;
+
+  const cost = Math.min(
+    keyDistance <= MAX_ADJACENT_DISTANCE ? EDIT_COSTS.adjacentKey : EDIT_COSTS.wrongLetter,
+    keyDistance <= MAX_DIAGONAL_DISTANCE ? EDIT_COSTS.diagonalKey : EDIT_COSTS.wrongLetter,
+    isVowel(typedBase) && isVowel(base) ? EDIT_COSTS.wrongVowel : EDIT_COSTS.wrongLetter,
+    areSimilarConsonants(typedBase, base) ? EDIT_COSTS.similarConsonant : EDIT_COSTS.wrongLetter,
+  );
+  return letter === base ? cost : cost + EDIT_COSTS.missingDiacritic;
+}

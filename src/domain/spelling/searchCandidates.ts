@@ -1,0 +1,138 @@
+import { EDIT_COSTS, type WordEditCosts } from './errorModel';
+import { ROOT_NODE, WORD_COSTS, type WordTrie } from './wordTrie';
+
+export interface Candidate {
+  word: string;
+  /** The cost of the edits alone. */
+  errorCost: number;
+  /** `errorCost` plus the word's own cost. Lower is more probable. */
+  totalCost: number;
+}
+
+export interface SearchOptions {
+  maxErrorCost: number;
+  /** Whether a candidate may continue past the end of the typed word. */
+  includesCompletions: boolean;
+}
+
+/** A search that finds too little is repeated with the next limit on `totalCost`. */
+const COST_LIMITS = [140, 180, 215, 250, 285];
+/** A candidate this far behind the best one is not worth a place in the strip. */
+const BEAM_WIDTH = 70;
+/** The search is exhaustive at least this far behind the best candidate. */
+export const MIN_SEARCH_MARGIN = 30;
+/** Bounds the time for input that resembles no word. */
+const MAX_VISIT_COUNT = 6000;
+const CANDIDATE_COUNT = 4;
+const COMPLETION_COST = 30;
+const COMPLETED_LETTER_COST = 4;
+
+/**
+ * Returns the most probable words, best first: a depth-first branch-and-bound search of the trie
+ * under a weighted Damerau-Levenshtein distance. It runs on every keystroke without a JIT, so the
+ * inner loop reads only local variables and typed arrays.
+ */
+export function searchCandidates(
+  trie: WordTrie,
+  { substitutions, insertions, omissions }: WordEditCosts,
+  { maxErrorCost, includesCompletions }: SearchOptions,
+): Candidate[] {
+  const { letters, symbols, levels, firstChildren, subtreeCosts } = trie;
+  const { missingDouble, transposition, firstLetter, diagonalKey } = EDIT_COSTS;
+  const path: number[] = [];
+  let candidates: Candidate[] = [];
+  let costLimit = 0;
+  let visitCount = 0;
+
+  function addCandidate(node: number, depth: number, errorCost: number): void {
+    const totalCost = errorCost + WORD_COSTS[levels[node]!]!;
+    if (totalCost > costLimit) return;
+    let word = '';
+    for (let index = 0; index < depth; index += 1) word += letters[path[index]!];
+    if (candidates.some((other) => other.word === word && other.totalCost <= totalCost)) return;
+
+    candidates = [
+      ...candidates.filter((other) => other.word !== word),
+      { word, errorCost, totalCost },
+    ]
+      .sort((first, second) => first.totalCost - second.totalCost)
+      .slice(0, CANDIDATE_COUNT);
+    costLimit = Math.min(
+      costLimit,
+      candidates[0]!.totalCost + BEAM_WIDTH,
+      candidates[CANDIDATE_COUNT - 1]?.totalCost ?? Infinity,
+    );
+  }
+
+  function visitCompletions(node: number, depth: number, cost: number): void {
+    const childCost = cost + COMPLETED_LETTER_COST;
+    for (let child = firstChildren[node]!; child < firstChildren[node + 1]!; child += 1) {
+      if (childCost + subtreeCosts[child]! > costLimit) continue;
+      path[depth] = symbols[child]!;
+      addCandidate(child, depth + 1, childCost);
+      visitCompletions(child, depth + 1, childCost);
+    }
+  }
+
+  /** The first `depth` symbols of `path` lead to `node` and explain `index` typed letters. */
+  function visitNode(node: number, depth: number, index: number, cost: number): void {
+    visitCount += 1;
+    if (visitCount > MAX_VISIT_COUNT) return;
+    const typedCosts = substitutions[index];
+    const nextTypedCosts = substitutions[index + 1];
+    const penalty = depth === 0 ? firstLetter : 0;
+    const errorBudget = maxErrorCost - cost;
+
+    if (!typedCosts) {
+      addCandidate(node, depth, cost);
+      if (includesCompletions) visitCompletions(node, depth, cost + COMPLETION_COST);
+    }
+
+    const endChild = firstChildren[node + 1]!;
+    for (let child = firstChildren[node]!; child < endChild; child += 1) {
+      let budget = costLimit - cost - subtreeCosts[child]!;
+      if (budget < 0) continue;
+      if (budget > errorBudget) budget = errorBudget;
+      const symbol = symbols[child]!;
+      path[depth] = symbol;
+
+      if (typedCosts) {
+        let editCost = typedCosts[symbol]!;
+        // A finger misses the first key as often as any other, so a slip has no penalty.
+        if (editCost > diagonalKey) editCost += penalty;
+        if (editCost <= budget) visitNode(child, depth + 1, index + 1, cost + editCost);
+      }
+
+      const omissionCost = symbol === symbols[node] ? missingDouble : omissions[symbol]! + penalty;
+      if (omissionCost <= budget) visitNode(child, depth + 1, index, cost + omissionCost);
+
+      if (nextTypedCosts && nextTypedCosts[symbol]! + transposition <= budget) {
+        visitTransposition(child, depth + 1, index, cost + nextTypedCosts[symbol]! + transposition);
+      }
+    }
+
+    if (typedCosts) {
+      const editCost = insertions[index]! + penalty;
+      if (editCost <= errorBudget && cost + editCost + subtreeCosts[node]! <= costLimit) {
+        visitNode(node, depth, index + 1, cost + editCost);
+      }
+    }
+  }
+
+  /** `node` matched the typed letter after `index`; its children must match the one at `index`. */
+  function visitTransposition(node: number, depth: number, index: number, cost: number): void {
+    for (let child = firstChildren[node]!; child < firstChildren[node + 1]!; child += 1) {
+      if (substitutions[index]![symbols[child]!] !== 0) continue;
+      path[depth] = symbols[child]!;
+      visitNode(child, depth + 1, index + 2, cost);
+    }
+  }
+
+  for (const limit of COST_LIMITS) {
+    costLimit = limit;
+    visitNode(ROOT_NODE, 0, 0, 0);
+    const bestCost = candidates[0]?.totalCost ?? Infinity;
+    if (candidates.length === CANDIDATE_COUNT || bestCost + MIN_SEARCH_MARGIN <= limit) break;
+  }
+  return candidates;
+}
