@@ -146,3 +146,9 @@ export function buildKeyRows(options: KeyRowOptions): KeyRows {
   const rows = createPadRows(layout, fieldType) ?? createTypingRows({ ...options, layout });
   return rows.map(centerRow);
 }
+
+/** Returns a function that builds each page once, so that a key keeps its identity. */
+export function createPageCache(options: Omit<KeyRowOptions, 'page'>): (page: KeyPage) => KeyRows {
+  const pages: Partial<Record<KeyPage, KeyRows>> = {};
+  return (page) => (pages[page] ??= buildKeyRows({ ...options, page }));
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+interface KeyLabelProps {
+  label: string;
+  fontSize: number;
+  className?: string;
+}
+
+/**
+ * Uses the system font, which covers every script. The negative margins keep a glyph that is wider
+ * than its key from being replaced with an ellipsis.
+ */
+export function KeyLabel({
+  label,
+  fontSize,
+  className = 'text-foreground',
+}: KeyLabelProps): ReactElement {
+  return (
+    <Text
+      allowFontScaling={false}
+      className={`-mx-4 select-none self-stretch text-center ${className}`}
+      style={{ fontSize }}
+    >
+      {label}
+    </Text>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { KeyText } from '@/domain/layouts/key';
+import { POPUP_PADDING } from '@/domain/layouts/touch/alternatesPopup';
+import { clamp, getKeyBounds, type GridSize } from '@/domain/layouts/touch/gridGeometry';
+import type { TouchTracker } from '@/domain/layouts/touch/touchTracker';
+
+import { Highlight } from './Highlight';
+import { KeyLabel } from './KeyLabel';
+import { getLabelFontSize } from './labelSize';
+
+interface PressOverlayProps {
+  tracker: TouchTracker;
+  size: GridSize;
+  rowCount: number;
+  labelScale: number;
+  isShifted: boolean;
+  showsKeyPreviews: boolean;
+}
+
+// Lengths are in dp.
+const CELL_HEIGHT = 40;
+const OVERLAY_HEIGHT = CELL_HEIGHT + 2 * POPUP_PADDING;
+/** The height of the smallest bar above the grid. The keyboard's window clips anything higher. */
+const MAX_OVERHANG = 34;
+const PREVIEW_CELL_WIDTH = 38;
+const PREVIEW_LABEL_SCALE = 1.25;
+
+/** Displays the key preview or the long-press popup above the pressed key. */
+export function PressOverlay({
+  tracker,
+  size,
+  rowCount,
+  labelScale,
+  isShifted,
+  showsKeyPreviews,
+}: PressOverlayProps): ReactElement | null {
+  const { pressedKey, popup } = useStore(tracker.feedback);
+  if (pressedKey?.type !== 'text' || (!popup && !showsKeyPreviews)) return null;
+
+  const keyBounds = getKeyBounds(pressedKey, rowCount, size);
+  const cells: KeyText[] = popup?.cells ?? [pressedKey];
+  const cellWidth = popup?.cellWidth ?? PREVIEW_CELL_WIDTH;
+  const cellsLeft = popup?.left ?? keyBounds.left + (keyBounds.width - cellWidth) / 2;
+  const width = cells.length * cellWidth + 2 * POPUP_PADDING;
+
+  return (
+    <View
+      testID={popup ? 'alternates-popup' : 'preview-popup'}
+      aria-hidden
+      className="absolute flex-row rounded-xl bg-letter-key"
+      style={{
+        left: clamp(cellsLeft - POPUP_PADDING, 0, size.width - width),
+        top: Math.max(-MAX_OVERHANG, keyBounds.top - OVERLAY_HEIGHT),
+        height: OVERLAY_HEIGHT,
+        padding: POPUP_PADDING,
+        boxShadow: '0 3px 12px rgba(0, 0, 0, 0.4)',
+      }}
+    >
+      <Highlight className="rounded-xl opacity-10" />
+      {cells.map((cell, index) => {
+        const label = isShifted ? cell.shiftedLabel : cell.label;
+        const isSelected = index === popup?.selectedIndex;
+        const fontSize = getLabelFontSize({
+          label,
+          keyWidth: cellWidth,
+          rowHeight: CELL_HEIGHT,
+          labelScale,
+        });
+        return (
+          <View
+            key={cell.text}
+            className={`justify-center rounded-lg ${isSelected ? 'bg-primary' : ''}`}
+            style={{ width: cellWidth }}
+          >
+            <KeyLabel
+              label={label}
+              fontSize={popup ? fontSize : fontSize * PREVIEW_LABEL_SCALE}
+              className={isSelected ? 'text-on-primary' : 'text-foreground'}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
