@@ -1,0 +1,69 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { EMOJI_CELL_SIZE } from '@/domain/emoji/emojiGrid';
+import { choosePreferredVariants, emojiHistoryStore } from '@/domain/emoji/emojiHistory';
+import { searchEmoji } from '@/domain/emoji/searchEmoji';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { EmojiCell } from './EmojiCell';
+import { useEmojiPicker } from './useEmojiPicker';
+
+interface EmojiSearchResultsProps {
+  query: string;
+  /** Its keywords are searched together with the English ones. */
+  languageCode: string;
+  onPickEmoji(emoji: string): void;
+}
+
+export function EmojiSearchResults({
+  query,
+  languageCode,
+  onPickEmoji,
+}: EmojiSearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const picker = useEmojiPicker(onPickEmoji);
+  // The typed letter appears first, and the results follow.
+  const searchedQuery = useDeferredValue(query.trim());
+  const choices = useMemo(
+    () =>
+      choosePreferredVariants(
+        searchEmoji(picker.catalog, searchedQuery, languageCode),
+        emojiHistoryStore.getState().preferredVariants,
+      ),
+    [languageCode, picker, searchedQuery],
+  );
+  const emptyMessage = t(searchedQuery === '' ? 'emoji.searchHint' : 'emoji.noResults');
+  useAnnouncement(choices.length === 0 ? emptyMessage : null);
+
+  return (
+    <View className="h-11 min-h-9 shrink justify-center px-1">
+      {choices.length === 0 ? (
+        <AppText
+          variant="secondary"
+          className="px-2 text-center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+        >
+          {emptyMessage}
+        </AppText>
+      ) : (
+        <FlatList
+          // A new query starts at its best result.
+          key={searchedQuery}
+          horizontal
+          data={choices}
+          keyExtractor={(choice) => choice.text}
+          renderItem={({ item }) => (
+            <EmojiCell choice={item} picker={picker} width={EMOJI_CELL_SIZE} />
+          )}
+          windowSize={3}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
+import type {
+  FlatList,
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+} from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  createEmojiGridLayout,
+  EMOJI_CELL_SIZE,
+  getSectionIdAt,
+  type EmojiGridLayout,
+  type EmojiGridRow,
+  type EmojiGridSection,
+  type EmojiSectionId,
+} from '@/domain/emoji/emojiGrid';
+import {
+  choosePreferredVariants,
+  emojiHistoryStore,
+  setPreferredVariant,
+  type EmojiChoice,
+} from '@/domain/emoji/emojiHistory';
+
+import { useEmojiPicker, type EmojiPicker } from './useEmojiPicker';
+
+/** The long-pressed cell. Its position is relative to the visible part of the grid. */
+export interface SkinToneTarget {
+  choice: EmojiChoice;
+  centerOffset: number;
+  topOffset: number;
+}
+
+interface EmojiPanelViewModel extends EmojiGridLayout {
+  picker: EmojiPicker;
+  listRef: RefObject<FlatList<EmojiGridRow> | null>;
+  /** 0 until the first layout. */
+  width: number;
+  cellWidth: number;
+  selectedSectionId: EmojiSectionId | undefined;
+  skinToneTarget: SkinToneTarget | null;
+  handleLayout(event: LayoutChangeEvent): void;
+  handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  selectSection(section: EmojiGridSection): void;
+  openSkinTones(choice: EmojiChoice, row: EmojiGridRow): void;
+  closeSkinTones(): void;
+  pickSkinTone(choice: EmojiChoice): void;
+}
+
+export function useEmojiPanelViewModel(onPickEmoji: (emoji: string) => void): EmojiPanelViewModel {
+  const picker = useEmojiPicker(onPickEmoji);
+  const listRef = useRef<FlatList<EmojiGridRow>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [width, setWidth] = useState(0);
+  const [scrolledSectionId, setScrolledSectionId] = useState<EmojiSectionId>();
+  const [skinToneTarget, setSkinToneTarget] = useState<SkinToneTarget | null>(null);
+  // Read once for each opening, so that a pick does not move the grid under the finger.
+  const [recentChoices] = useState(() => emojiHistoryStore.getState().recentChoices);
+  const preferredVariants = useStore(emojiHistoryStore, (history) => history.preferredVariants);
+
+  const columnCount = Math.floor(width / EMOJI_CELL_SIZE);
+  const cellWidth = width / Math.max(1, columnCount);
+  const { rows, sections } = useMemo((): EmojiGridLayout => {
+    if (columnCount === 0) return { rows: [], sections: [] };
+    const catalogChoices = choosePreferredVariants(picker.catalog, preferredVariants);
+    return createEmojiGridLayout(recentChoices, catalogChoices, columnCount);
+  }, [columnCount, picker, preferredVariants, recentChoices]);
+
+  const openSkinTones = useCallback(
+    (choice: EmojiChoice, row: EmojiGridRow) =>
+      setSkinToneTarget({
+        choice,
+        centerOffset: (row.choices.indexOf(choice) + 0.5) * cellWidth,
+        topOffset: row.offset - scrollOffsetRef.current,
+      }),
+    [cellWidth],
+  );
+
+  return {
+    picker,
+    listRef,
+    rows,
+    sections,
+    width,
+    cellWidth,
+    selectedSectionId: scrolledSectionId ?? sections[0]?.id,
+    skinToneTarget,
+    openSkinTones,
+    handleLayout: (event) => setWidth(event.nativeEvent.layout.width),
+    handleScroll: (event) => {
+      scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      setScrolledSectionId(getSectionIdAt(sections, scrollOffsetRef.current));
+    },
+    selectSection: ({ id, offset }) => {
+      setScrolledSectionId(id);
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    },
+    closeSkinTones: () => setSkinToneTarget(null),
+    pickSkinTone: (choice) => {
+      picker.pickEmoji(choice);
+      setPreferredVariant(choice);
+      setSkinToneTarget(null);
+    },
+  };
+}
