@@ -1,0 +1,7 @@
+import { onAppActive } from '../onAppActive';
+import type { Clock } from './clock';
+
+export const systemClock: Clock = {
+  getNow: () => new Date(),
+  onTimeChange: onAppActive,
+};

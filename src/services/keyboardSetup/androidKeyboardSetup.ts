@@ -1,0 +1,22 @@
+import { sendIntent } from 'expo-linking';
+import { AppState } from 'react-native';
+
+import type { KeyboardSetupModule } from '@modules/input-method/keyboardSetupModule';
+
+import { toUnsubscribe } from '../toUnsubscribe';
+import type { KeyboardSetup } from './keyboardSetup';
+
+export function createAndroidKeyboardSetup(nativeModule: KeyboardSetupModule): KeyboardSetup {
+  return {
+    getStatus: () => ({
+      isEnabled: nativeModule.isKeyboardEnabled(),
+      isSelected: nativeModule.isKeyboardSelected(),
+    }),
+    // The picker is a dialog that does not pause the Activity. The window regains focus after the
+    // picker and after system settings alike.
+    onStatusChange: (listener) =>
+      toUnsubscribe(AppState.addEventListener('focus', () => listener())),
+    openKeyboardSettings: () => sendIntent('android.settings.INPUT_METHOD_SETTINGS'),
+    openKeyboardPicker: () => nativeModule.openKeyboardPicker(),
+  };
+}
