@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
@@ -86,6 +87,8 @@ function queryOverlay(testId) {
   return screen.queryByTestId(testId, { includeHiddenElements: true });
 }
 
+// An icon whose font is still loading updates after the test has ended.
+beforeAll(() => Ionicons.loadFont());
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
