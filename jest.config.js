@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/android/jest-preset');
+
 const moduleNameMapper = {
   '\\.css$': '<rootDir>/test/setup/emptyModule.js',
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -31,7 +33,14 @@ module.exports = {
       ],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setup/setupAndroid.ts'],
-      moduleNameMapper,
+      // Metro compiles the bottom sheet from source. Its CommonJS build has no worklets.
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      },
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@gorhom/bottom-sheet|'),
+      ),
       modulePathIgnorePatterns,
     },
   ],

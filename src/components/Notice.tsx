@@ -13,7 +13,7 @@ export interface NoticeProps {
   iconColor?: ColorToken;
   title: string;
   detail?: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; onPress(): void; disabled?: boolean };
   className?: string;
 }
 

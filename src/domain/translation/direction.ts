@@ -1,13 +1,8 @@
-import type { LanguageCode, SourceLanguage } from '@/constants/languages';
+import type { PairLanguages } from '@/domain/pairs/languagePair';
 
 import { identifyLanguage } from './identifyLanguage';
 import { parseMessage } from './message';
 import type { Translator } from './translator';
-
-export interface TranslationLanguages {
-  sourceLang: SourceLanguage;
-  targetLang: LanguageCode;
-}
 
 /**
  * `fixed` runs the pair as given. The other two translate a text in either of the pair's languages
@@ -15,13 +10,13 @@ export interface TranslationLanguages {
  */
 export type TranslationDirection = 'fixed' | 'detectOrForward' | 'detectOrReverse';
 
-export interface TranslationRequest extends TranslationLanguages {
+export interface TranslationRequest extends PairLanguages {
   text: string;
   direction: TranslationDirection;
 }
 
 /** The languages of `request` if its text is identified as neither of them. */
-export function getDefaultLanguages(request: TranslationRequest): TranslationLanguages {
+export function getDefaultLanguages(request: TranslationRequest): PairLanguages {
   const { sourceLang, targetLang, direction } = request;
   return direction === 'detectOrReverse' && sourceLang !== 'auto'
     ? { sourceLang: targetLang, targetLang: sourceLang }
@@ -31,7 +26,7 @@ export function getDefaultLanguages(request: TranslationRequest): TranslationLan
 export async function resolveLanguages(
   request: TranslationRequest,
   translator: Pick<Translator, 'detect'>,
-): Promise<TranslationLanguages> {
+): Promise<PairLanguages> {
   const { text, sourceLang, targetLang, direction } = request;
   if (direction === 'fixed' || sourceLang === 'auto') return { sourceLang, targetLang };
 

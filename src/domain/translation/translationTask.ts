@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LanguageCode } from '@/constants/languages';
+import { hasSameLanguages, type PairLanguages } from '@/domain/pairs/languagePair';
 
-import { resolveLanguages, type TranslationRequest } from './direction';
-import { createSentenceCache, type SentenceCache } from './sentenceCache';
+import { getDefaultLanguages, resolveLanguages, type TranslationRequest } from './direction';
+import { createSentenceCache } from './sentenceCache';
 import {
   translateMessage,
   type MessageTranslator,
@@ -20,11 +21,17 @@ export interface TranslationOutcome extends TranslatedMessage {
   targetLang: LanguageCode;
 }
 
+interface RequestState {
+  request: TranslationRequest;
+  /** The pair in the direction that it runs, which can change while the request is pending. */
+  languages: PairLanguages;
+}
+
 export type TranslationState =
   | { status: 'idle' }
-  | { status: 'pending'; request: TranslationRequest; previousOutcome: TranslationOutcome | null }
-  | { status: 'success'; request: TranslationRequest; outcome: TranslationOutcome }
-  | { status: 'error'; request: TranslationRequest; failure: TranslationFailure };
+  | (RequestState & { status: 'pending'; previousOutcome: TranslationOutcome | null })
+  | (RequestState & { status: 'success'; outcome: TranslationOutcome })
+  | (RequestState & { status: 'error'; failure: TranslationFailure });
 
 export interface TranslationTask {
   store: StoreApi<TranslationState>;
@@ -41,20 +48,6 @@ function getLatestOutcome(state: TranslationState): TranslationOutcome | null {
   return state.status === 'pending' ? state.previousOutcome : null;
 }
 
-async function runRequest(
-  request: TranslationRequest,
-  translator: MessageTranslator,
-  cache: SentenceCache,
-): Promise<TranslationState> {
-  try {
-    const languages = await resolveLanguages(request, translator);
-    const message = await translateMessage({ text: request.text, ...languages, translator, cache });
-    return { status: 'success', request, outcome: { ...languages, ...message } };
-  } catch (error) {
-    return { status: 'error', request, failure: getTranslationFailure(error) };
-  }
-}
-
 /** Owns the state of one translation at a time: only the latest request can change it. */
 export function createTranslationTask(translator: MessageTranslator): TranslationTask {
   const store = createStore<TranslationState>(() => ({ status: 'idle' }));
@@ -63,12 +56,12 @@ export function createTranslationTask(translator: MessageTranslator): Translatio
 
   function startTranslation(request: TranslationRequest): Promise<TranslationOutcome | null> {
     cancelActiveRequest?.();
+    const previousOutcome = getLatestOutcome(store.getState());
+    let languages = getDefaultLanguages(request);
 
     return new Promise((resolve) => {
-      const timeoutId = setTimeout(
-        () => settleRequest({ status: 'error', request, failure: { code: 'engineFailed' } }),
-        TRANSLATION_TIMEOUT_MS,
-      );
+      const timeoutId = setTimeout(failRequest, TRANSLATION_TIMEOUT_MS);
+      const isActive = (): boolean => cancelActiveRequest === endRequest;
 
       function endRequest(outcome: TranslationOutcome | null = null): void {
         clearTimeout(timeoutId);
@@ -76,16 +69,36 @@ export function createTranslationTask(translator: MessageTranslator): Translatio
         resolve(outcome);
       }
 
-      function settleRequest(state: TranslationState): void {
-        if (cancelActiveRequest !== endRequest) return;
-        endRequest(getLatestOutcome(state));
-        store.setState(state, true);
+      function failRequest(error?: unknown): void {
+        if (!isActive()) return;
+        endRequest();
+        const failure = getTranslationFailure(error);
+        store.setState({ status: 'error', request, languages, failure }, true);
+      }
+
+      function setPending(): void {
+        store.setState({ status: 'pending', request, languages, previousOutcome }, true);
+      }
+
+      async function runRequest(): Promise<void> {
+        const resolvedLanguages = await resolveLanguages(request, translator);
+        if (!isActive()) return;
+        if (!hasSameLanguages(resolvedLanguages, languages)) {
+          languages = resolvedLanguages;
+          setPending();
+        }
+
+        const { text } = request;
+        const message = await translateMessage({ text, ...languages, translator, cache });
+        if (!isActive()) return;
+        const outcome = { ...languages, ...message };
+        endRequest(outcome);
+        store.setState({ status: 'success', request, languages, outcome }, true);
       }
 
       cancelActiveRequest = endRequest;
-      void runRequest(request, translator, cache).then(settleRequest);
-      const previousOutcome = getLatestOutcome(store.getState());
-      store.setState({ status: 'pending', request, previousOutcome }, true);
+      setPending();
+      runRequest().catch(failRequest);
     });
   }
 
