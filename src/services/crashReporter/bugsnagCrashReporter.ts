@@ -60,7 +60,7 @@ export function createBugsnagCrashReporter(options: BugsnagOptions): CrashReport
   const { apiKey, appVersion, osVersion, endpoints } = options;
   if (!apiKey) return { notify: () => undefined };
 
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- not evaluated without a key
+  // Loaded here, so that a build without a key never evaluates the library.
   const Bugsnag: typeof import('@bugsnag/expo').default = require('@bugsnag/expo');
   const client = Bugsnag.createClient({
     apiKey,

@@ -81,6 +81,7 @@ export function toInputSession(session: NativeInputSession): InputSession {
   return {
     sessionId: session.sessionId,
     isRestart: session.isRestart,
+    isLandscape: session.isLandscape,
     selectionStart: session.selectionStart,
     selectionEnd: session.selectionEnd,
     fieldType: getFieldType(session),
