@@ -1,19 +1,17 @@
 import { createWordTable } from '@/domain/composers/conversion/dictionaryWord';
-import { BOUNDARY_CONTEXT_ID } from '@/domain/composers/conversion/searchLattice';
-import { encodeConnectionCost } from '@/domain/composers/romaji/connectionMatrix';
 import { convertToHiragana } from '@/domain/text/hiragana';
 
-import { readIpadicEntries, readIpadicMatrix, type IpadicEntry } from './ipadic';
-import {
-  calculateWordCost,
-  getWordProbability,
-  hasKanji,
-  IPADIC_COST_SCALE,
-  isFunctionWord,
-} from './kanjiWordCost';
+import { readIpadicEntries, type IpadicEntry } from './ipadic';
+import { createContextModel } from './kanjiContextModel';
+import { calculateWordCost, getWordProbability, hasKanji, isFunctionWord } from './kanjiWordCost';
 import { readSubtitleProbabilities } from './subtitleFrequencies';
 import { writeGeneratedFile } from './writeGeneratedFile';
 
+interface KanjiWord extends IpadicEntry {
+  probability: number;
+}
+
+const MIN_PREDICTED_READING_LENGTH = 3;
 const COMMON_NOUN_CONTEXT_ID = 1285;
 const TYPICAL_NOUN_COST = 5000;
 /** IPADIC's training made one reading of a word cheap and its other readings arbitrarily costly. */
@@ -78,7 +76,7 @@ function isUnlistedWordKept(entry: IpadicEntry, joyoKanji: Set<string>): boolean
   );
 }
 
-function selectWords(): IpadicEntry[] {
+function selectWords(): KanjiWord[] {
   const probabilities = readSubtitleProbabilities('japanese');
   const joyoKanji = readJoyoKanji();
   const ipadicEntries = readIpadicEntries().filter(
@@ -92,28 +90,40 @@ function selectWords(): IpadicEntry[] {
   const keptEntries = [...ipadicEntries, ...loanwordEntries].filter(
     (entry) => getWordProbability(entry, probabilities) > 0 || isUnlistedWordKept(entry, joyoKanji),
   );
-  return limitReadingCosts(keptEntries).map((entry) => ({
-    ...entry,
-    cost: calculateWordCost(entry, getWordProbability(entry, probabilities)),
-  }));
+  return limitReadingCosts(keptEntries).map((entry) => {
+    const probability = getWordProbability(entry, probabilities);
+    return { ...entry, probability, cost: calculateWordCost(entry, probability) };
+  });
+}
+
+function isPredictedWord(word: KanjiWord): boolean {
+  return (
+    word.probability > 0 &&
+    word.text === word.lemma &&
+    word.reading.length >= MIN_PREDICTED_READING_LENGTH &&
+    !isFunctionWord(word) &&
+    !word.partOfSpeech.includes('人名')
+  );
 }
 
 export function generateKanjiDictionary(): void {
   const words = selectWords();
-  const getIpadicCost = readIpadicMatrix();
-  // The matrix keeps only the contexts in use, so they are renumbered.
-  const contextIds = [...new Set([BOUNDARY_CONTEXT_ID, ...words.map((word) => word.contextId)])];
-  const newContextIds = new Map(contextIds.map((contextId, index) => [contextId, index]));
-  const rows = contextIds.map((previousId) =>
-    contextIds
-      .map((nextId) => encodeConnectionCost(getIpadicCost(previousId, nextId) * IPADIC_COST_SCALE))
-      .join(''),
+  const { matrix, getContextIndex, getWordCostOffset } = createContextModel(
+    words.map((word) => word.contextId),
   );
   writeGeneratedFile('composers/kanji.json', {
-    nounContextId: newContextIds.get(COMMON_NOUN_CONTEXT_ID),
-    connectionMatrix: { size: contextIds.length, cells: rows.join('') },
+    nounContextId: getContextIndex(COMMON_NOUN_CONTEXT_ID),
+    connectionMatrix: matrix,
+    predictions: createWordTable(
+      words.filter(isPredictedWord).map((word) => ({ ...word, contextId: 0 })),
+    ),
     words: createWordTable(
-      words.map((word) => ({ ...word, contextId: newContextIds.get(word.contextId) ?? 0 })),
+      words.map(({ text, reading, cost, contextId }) => ({
+        text,
+        reading,
+        cost: cost + getWordCostOffset(contextId),
+        contextId: getContextIndex(contextId),
+      })),
     ),
   });
 }

@@ -19,11 +19,14 @@ const WEIGHTS = {
   inflectedWordInKanji: -5,
   listedProperNoun: -25,
   affix: 15,
+  /** These short words, such as あ, would otherwise start any sentence. */
+  shortInterjection: 25,
   numeral: 10,
   katakana: 15,
   shortKatakana: 30,
 };
 
+const COMPOUND_SHARE = 0.2;
 const FUNCTION_WORD = /^(?:助詞|助動詞|(?:動詞|形容詞),(?:非自立|接尾)|名詞,(?:非自立|特殊))/;
 const KANJI = /[一-龠々]/;
 const KATAKANA = /[ァ-ヶ]/;
@@ -43,7 +46,15 @@ function getStem(entry: IpadicEntry): string {
 
 /** Returns 0 for a word that is not in `probabilities`. */
 export function getWordProbability(entry: IpadicEntry, probabilities: Map<string, number>): number {
-  return Math.max(probabilities.get(getStem(entry)) ?? 0, probabilities.get(entry.lemma) ?? 0);
+  const isCompoundNoun =
+    /^[一-龠]{3}$/.test(entry.text) && !entry.partOfSpeech.includes('固有名詞');
+  // The list splits a compound such as 金曜日 before its suffix.
+  const baseProbability = isCompoundNoun ? (probabilities.get(entry.text.slice(0, 2)) ?? 0) : 0;
+  return Math.max(
+    probabilities.get(getStem(entry)) ?? 0,
+    probabilities.get(entry.lemma) ?? 0,
+    baseProbability * COMPOUND_SHARE,
+  );
 }
 
 export function calculateWordCost(entry: IpadicEntry, probability: number): number {
@@ -64,6 +75,10 @@ export function calculateWordCost(entry: IpadicEntry, probability: number): numb
     [probability > 0 && partOfSpeech.includes('固有名詞'), WEIGHTS.listedProperNoun],
     [/接尾|接頭/.test(partOfSpeech), WEIGHTS.affix],
     [partOfSpeech.startsWith('名詞,数'), WEIGHTS.numeral],
+    [
+      /^(?:感動詞|フィラー|接続詞)/.test(partOfSpeech) && text.length <= 2,
+      WEIGHTS.shortInterjection,
+    ],
     [isKatakana, WEIGHTS.katakana],
     [isKatakana && text.length <= 2, WEIGHTS.shortKatakana],
   ];

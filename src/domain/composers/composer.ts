@@ -18,4 +18,6 @@ export interface Composer {
   deleteLastKey(input: string): string;
   /** Best first. Only conversion composers have it; their space bar picks the first candidate. */
   getCandidates?(input: string, maxCount: number): Candidate[];
+  /** True if the composing text only spells sounds, so that punctuation picks the first candidate. */
+  readonly requiresConversion?: boolean;
 }

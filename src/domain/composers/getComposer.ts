@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every dictionary at startup. */
 import type { Composer, ComposerId } from './composer';
 
 const COMPOSER_LOADERS: Readonly<Record<ComposerId, () => Composer>> = {

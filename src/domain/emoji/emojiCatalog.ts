@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate the data at startup. */
 import type { Emoji, EmojiRecord } from './emoji';
 
 const catalogsByVersion = new Map<number, readonly Emoji[]>();

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every language at startup. */
 import { KEYWORD_LANGUAGES, RECORD_SEPARATOR, TERM_SEPARATOR, type KeywordLanguage } from './emoji';
 
 const KEYWORD_LOADERS: Readonly<Record<KeywordLanguage, () => { records: string }>> = {

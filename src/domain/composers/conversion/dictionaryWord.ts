@@ -4,7 +4,7 @@ export interface DictionaryWord {
   text: string;
   /** Grows with the negative logarithm of the word's probability. */
   cost: number;
-  /** The word's grammatical class in a connection matrix, or 0 if the language has no matrix. */
+  /** The word's grammatical class, which determines its connection cost to its neighbors. */
   contextId: number;
 }
 

@@ -33,3 +33,15 @@ export function findTableValue(table: SortedTable, key: string): string | null {
   const keyEnd = lineStart + key.length;
   return table[keyEnd] === '\t' ? table.slice(keyEnd + 1, table.indexOf('\n', keyEnd)) : '';
 }
+
+/** Returns every key that starts with `prefix`, with its value. */
+export function findTableRows(table: SortedTable, prefix: string): [key: string, value: string][] {
+  const lines = table.slice(
+    findLowerBound(table, prefix),
+    findLowerBound(table, `${prefix}\uffff`),
+  );
+  return lines
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => line.split('\t') as [string, string]);
+}

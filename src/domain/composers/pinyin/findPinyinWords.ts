@@ -50,7 +50,7 @@ function findWordsOfTokens(
   const exactWords = isComplete ? findWords(typedReading, query.maxWordCount) : [];
   // The last syllable may be unfinished even if it is valid, as hu is in dianhua.
   if (isComplete && endIndex < query.input.length) return exactWords;
-  const maxCount = Math.ceil(Math.sqrt(query.maxWordCount));
+  const maxCount = Math.round(Math.sqrt(query.maxWordCount));
   const completedWords = findCompletedReadings(tokens, readings, maxCount)
     .filter((reading) => reading !== typedReading)
     .flatMap((reading) => findWords(reading, maxCount));

@@ -1,16 +1,20 @@
 import type { Candidate, Composer } from '../composer';
 import type { LatticeWord } from '../conversion/dictionaryWord';
-import { compareCosts, searchLattice } from '../conversion/searchLattice';
+import { compareCosts, searchLattice, selectCloseTexts } from '../conversion/searchLattice';
 import { selectCandidates } from '../conversion/selectCandidates';
 import { findPinyinWords } from './findPinyinWords';
+import { getPinyinConnectionCost } from './pinyinContext';
 import { tokenizePinyin } from './pinyinTokens';
 
 /** Bounds the time of one lookup. Later syllables stay in `remainingInput`. */
 const MAX_SYLLABLE_COUNT = 20;
 const MAX_LETTER_COUNT = MAX_SYLLABLE_COUNT * 6;
+/** The number of homophones that are tried inside a sentence. */
+const MAX_HOMOPHONE_COUNT = 2;
+const BEAM_WIDTH = 2;
 const MAX_SENTENCE_COUNT = 2;
 /** A second sentence is offered only if its cost is this close to that of the best. */
-const SENTENCE_COST_MARGIN = 25;
+const SENTENCE_COST_MARGIN = 12;
 
 /** Returns the part of `input` that one lookup converts. */
 function getConvertedInput(input: string): string {
@@ -32,20 +36,24 @@ function getCandidates(input: string, maxCount: number): Candidate[] {
   const convertedInput = getConvertedInput(input);
   const query = { input: convertedInput, tokensByIndex: tokenizePinyin(convertedInput) };
   const firstWords = findPinyinWords({ ...query, maxWordCount: maxCount }, 0);
-  const pathsByEndIndex = searchLattice({
+  const { sentences, bestWords } = searchLattice({
     length: convertedInput.length,
-    beamWidth: 1,
-    getConnectionCost: () => 0,
+    beamWidth: BEAM_WIDTH,
+    getConnectionCost: getPinyinConnectionCost,
     findWords: (startIndex) =>
-      startIndex === 0 ? firstWords : findPinyinWords({ ...query, maxWordCount: 1 }, startIndex),
+      startIndex === 0
+        ? firstWords
+        : findPinyinWords({ ...query, maxWordCount: MAX_HOMOPHONE_COUNT }, startIndex),
   });
-  const paths = (pathsByEndIndex[convertedInput.length] ?? []).sort(compareCosts);
-  const maxCost = (paths[0]?.cost ?? 0) + SENTENCE_COST_MARGIN;
-  const sentences = paths.slice(0, MAX_SENTENCE_COUNT).filter((path) => path.cost <= maxCost);
-  const candidates = [...sentences, ...firstWords.sort(compareLengthsThenCosts)].map((word) => ({
-    text: word.text,
-    remainingInput: input.slice(word.endIndex),
-  }));
+  // If one word matches the whole input, its homophones are better than any sequence of words.
+  const sentenceTexts =
+    bestWords.length > 1 ? selectCloseTexts(sentences, SENTENCE_COST_MARGIN) : [];
+  const candidates = [
+    ...sentenceTexts
+      .slice(0, MAX_SENTENCE_COUNT)
+      .map((text) => ({ text, endIndex: convertedInput.length })),
+    ...firstWords.sort(compareLengthsThenCosts),
+  ].map(({ text, endIndex }) => ({ text, remainingInput: input.slice(endIndex) }));
   return selectCandidates([...candidates, { text: input, remainingInput: '' }], maxCount);
 }
 
@@ -55,4 +63,5 @@ export const pinyinComposer: Composer = {
   getCommitText: (input) => input,
   deleteLastKey: (input) => input.slice(0, -1),
   getCandidates,
+  requiresConversion: true,
 };

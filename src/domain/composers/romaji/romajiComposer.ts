@@ -1,24 +1,80 @@
 import { toKatakana } from 'wanakana';
 
 import type { Candidate, Composer } from '../composer';
+import type { LatticeWord } from '../conversion/dictionaryWord';
+import { selectCloseTexts } from '../conversion/searchLattice';
 import { selectCandidates } from '../conversion/selectCandidates';
-import { convertKana, findKanaWords } from './convertKana';
-import { convertFinishedRomaji, convertRomaji } from './convertRomaji';
+import {
+  convertDoubledNRomaji,
+  convertRomaji,
+  flushFinalN,
+  splitPendingLetters,
+} from './convertRomaji';
+import { convertKana, findLeadingWords, predictWords } from './kanjiLookup';
 
 /** Bounds the time of one lookup. Later kana stay in `remainingInput`. */
-const MAX_KANA_COUNT = 32;
+const MAX_KANA_COUNT = 30;
+const MAX_SENTENCE_COUNT = 4;
+const SENTENCE_COST_MARGIN = 35;
+const PHRASE_COST_MARGIN = 70;
+const MAX_PHRASE_WORD_COUNT = 4;
+const HIRAGANA_WORD = /^[ぁ-ゔー]+$/;
+
+function createCandidates(texts: string[], remainingInput = ''): Candidate[] {
+  return texts.map((text) => ({ text, remainingInput }));
+}
+
+/** Converts the first word with its endings and particles, so that a sentence can be fixed in parts. */
+function getFirstPhraseCandidates(kana: string, words: LatticeWord[]): Candidate[] {
+  const firstWords = words.slice(0, MAX_PHRASE_WORD_COUNT);
+  const nextPhraseIndex = firstWords.findIndex(
+    (word, index) => index > 0 && !HIRAGANA_WORD.test(word.text),
+  );
+  const endIndex = firstWords.at(nextPhraseIndex > 0 ? nextPhraseIndex - 1 : -1)?.endIndex ?? 0;
+  const { sentences } = convertKana(kana.slice(0, endIndex));
+  return createCandidates(selectCloseTexts(sentences, PHRASE_COST_MARGIN), kana.slice(endIndex));
+}
+
+/** Returns the words for the other reading of `nn` before a vowel, such as 店員 for `tennin`. */
+function getDoubledNTexts(input: string): string[] {
+  if (input.length > MAX_KANA_COUNT || !/nn[aiueo]/i.test(input)) return [];
+  const kana = convertDoubledNRomaji(input);
+  return findLeadingWords(kana, MAX_SENTENCE_COUNT)
+    .filter((word) => word.endIndex === kana.length)
+    .map((word) => word.text);
+}
 
 function getCandidates(input: string, maxCount: number): Candidate[] {
   if (input === '') return [];
-  const kana = convertFinishedRomaji(input);
-  const words = [
-    ...convertKana(kana.slice(0, MAX_KANA_COUNT)).slice(0, 3),
-    { text: kana, endIndex: kana.length },
-    { text: toKatakana(kana), endIndex: kana.length },
-    ...findKanaWords(kana, 0, maxCount).sort((first, second) => second.endIndex - first.endIndex),
+  const composingText = convertRomaji(input);
+  const kana = flushFinalN(composingText);
+  const [completeKana, pendingLetters] = splitPendingLetters(kana);
+  const convertedKana = completeKana.slice(0, MAX_KANA_COUNT);
+  const { sentences, bestWords } = convertKana(convertedKana);
+  const sentenceTexts = selectCloseTexts(sentences, SENTENCE_COST_MARGIN);
+  const conversions = [
+    ...createCandidates(
+      sentenceTexts.slice(0, MAX_SENTENCE_COUNT),
+      kana.slice(convertedKana.length),
+    ),
+    ...createCandidates(getDoubledNTexts(input)),
   ];
+  const predictions = createCandidates(predictWords(composingText));
+  const bestCandidates =
+    pendingLetters === '' ? [...conversions, ...predictions] : [...predictions, ...conversions];
+  const plainKana = createCandidates([kana, toKatakana(kana)]);
+  const leadingWords = findLeadingWords(kana, maxCount).map(({ text, endIndex }) => ({
+    text,
+    remainingInput: kana.slice(endIndex),
+  }));
   return selectCandidates(
-    words.map(({ text, endIndex }) => ({ text, remainingInput: kana.slice(endIndex) })),
+    [
+      ...bestCandidates.slice(0, Math.max(1, maxCount - plainKana.length)),
+      ...plainKana,
+      ...leadingWords.filter(({ remainingInput }) => remainingInput === ''),
+      ...getFirstPhraseCandidates(kana, bestWords),
+      ...leadingWords,
+    ],
     maxCount,
   );
 }
@@ -27,7 +83,7 @@ function getCandidates(input: string, maxCount: number): Candidate[] {
 export const romajiComposer: Composer = {
   acceptsKey: (_input, key) => /^[a-zー]$/i.test(key),
   getComposingText: convertRomaji,
-  getCommitText: convertFinishedRomaji,
+  getCommitText: (input) => flushFinalN(convertRomaji(input)),
   deleteLastKey: (input) => convertRomaji(input).slice(0, -1),
   getCandidates,
 };

@@ -52,7 +52,7 @@ function addMark(letters: string, key: string): string | null {
   if (key === 'd') return letters.startsWith('d') ? `đ${letters.slice(1)}` : null;
   if (key === 'w' && HORNLESS_U_SYLLABLE.test(letters)) return `${letters.slice(0, -1)}ơ`;
   const { onset, nucleus, coda } = parseSyllable(letters);
-  if (key === 'w' && nucleus === '') return `${letters}ư`;
+  if (key === 'w' && nucleus === '' && !onset.startsWith('q')) return `${letters}ư`;
   const markedForms = (VOWEL_RULES[key] ?? []).map(
     ([pattern, replacement]) => onset + nucleus.replace(pattern, replacement) + coda,
   );

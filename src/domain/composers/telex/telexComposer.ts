@@ -45,14 +45,12 @@ function convertWordToKeys(word: string): string {
   const [toneKey = '', toneMark = ''] =
     Object.entries(TONE_MARKS).find(([, mark]) => decomposedWord.includes(mark)) ?? [];
   let input = '';
-  [...decomposedWord.replace(toneMark, '').normalize('NFC')].forEach((letter, index) => {
+  [...decomposedWord.replace(toneMark, '').normalize('NFC')].forEach((letter) => {
     const baseKey = letter.normalize('NFD').charAt(0).replace('đ', 'd').replace('Đ', 'D');
-    input += baseKey + (MARK_KEYS[letter.toLowerCase()] ?? '');
-    // A key that was read as a mark becomes a letter when it is repeated.
-    const composedWord = composeWord(input);
-    if (composedWord.length === index || (composedWord[index] !== letter && /w/i.test(letter))) {
-      input += baseKey;
-    }
+    const markKey = MARK_KEYS[letter.toLowerCase()];
+    // A plain letter that would be read as a mark is typed twice, which undoes the mark.
+    const isLiteral = composeWord(input + baseKey) === composeWord(input) + baseKey;
+    input += baseKey + (markKey ?? (isLiteral ? '' : baseKey));
   });
   return input + toneKey;
 }
