@@ -9,17 +9,23 @@ import { Icon, type IconName } from './Icon';
 type IconTileProps = ({ icon: IconName } | { text: string }) & {
   color?: ColorToken;
   isLarge?: boolean;
+  /** Marks the selected one of several tiles. */
+  isFilled?: boolean;
 };
 
 /** A tinted square with an icon or a short text. */
 export function IconTile({
-  color = 'link',
+  isFilled = false,
+  color = isFilled ? 'onPrimary' : 'link',
   isLarge = false,
   ...content
 }: IconTileProps): ReactElement {
   const shapeClasses = isLarge ? 'h-14 w-14 rounded-2xl' : 'h-[38px] w-[38px] rounded-xl';
   return (
-    <View aria-hidden className={`items-center justify-center bg-tint ${shapeClasses}`}>
+    <View
+      aria-hidden
+      className={`items-center justify-center ${isFilled ? 'bg-primary' : 'bg-tint'} ${shapeClasses}`}
+    >
       {'icon' in content ? (
         <Icon name={content.icon} size={isLarge ? 26 : 19} color={color} />
       ) : (

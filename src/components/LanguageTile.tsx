@@ -4,7 +4,12 @@ import type { SourceLanguage } from '@/constants/languages';
 
 import { IconTile } from './IconTile';
 
-export function LanguageTile({ language }: { language: SourceLanguage }): ReactElement {
-  if (language === 'auto') return <IconTile icon="sparkles-outline" />;
-  return <IconTile text={language.toUpperCase()} />;
+interface LanguageTileProps {
+  language: SourceLanguage;
+  isFilled?: boolean;
+}
+
+export function LanguageTile({ language, isFilled }: LanguageTileProps): ReactElement {
+  if (language === 'auto') return <IconTile isFilled={isFilled} icon="sparkles-outline" />;
+  return <IconTile isFilled={isFilled} text={language.toUpperCase()} />;
 }

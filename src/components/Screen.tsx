@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+/** In a shorter window, a fixed title above a list would leave room for only two rows. */
+const MIN_LARGE_TITLE_WINDOW_HEIGHT = 480;
 
 /** A screen that the keyboard opened has no history, so Back leads to Home. */
 export function navigateBack(): void {
@@ -33,6 +36,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < MIN_LARGE_TITLE_WINDOW_HEIGHT;
+  const hasTitleInBar = hasList && isShortWindow;
   const heading = (
     <View className="gap-1 pb-3">
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
@@ -59,11 +64,23 @@ export function Screen({
           label={t('common.back')}
           onPress={navigateBack}
         />
+        {hasTitleInBar && (
+          <View className="flex-1 px-2">
+            <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+        )}
         {headerAction}
       </View>
       {hasList ? (
         <View className="flex-1 px-5">
-          {heading}
+          {!hasTitleInBar && heading}
           {children}
         </View>
       ) : (

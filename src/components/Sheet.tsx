@@ -1,7 +1,16 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { SHEET_APPEARANCE } from './sheetAppearance';
 
@@ -16,26 +25,58 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet of the host app. Text fields in it must be `BottomSheetTextInput`. */
-export function Sheet({ isOpen, onClose, hasList = false, children }: SheetProps): ReactElement {
+interface SheetContentProps extends Pick<SheetProps, 'hasList' | 'children'> {
+  /** A store, because the content outlives its owner for the duration of the exit animation. */
+  isClosingStore: StoreApi<boolean>;
+}
+
+function SheetContent({ isClosingStore, hasList, children }: SheetContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isClosing = useStore(isClosingStore);
+  const content = (
+    <View
+      role="dialog"
+      aria-hidden={isClosing}
+      // A second tap during the exit animation would repeat the action that closed the sheet.
+      className={`w-full max-w-[560px] self-center px-5 pt-1 ${hasList ? 'flex-1' : ''} ${isClosing ? 'pointer-events-none' : ''}`}
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      {children}
+    </View>
+  );
+  if (hasList) return content;
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+  );
+}
+
+/** Mounted once for each opening, because a modal that is dismissed twice never presents again. */
+function PresentedSheet({ onClose, hasList, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const closeSheet = useEffectEvent(onClose);
+  const [isClosingStore] = useState(() => createStore(() => false));
+  const closeSheet = useEffectEvent(() => onClose());
 
   useEffect(() => {
-    if (!isOpen) return;
     const modal = modalRef.current;
+    isClosingStore.setState(false);
     modal?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => {
+      isClosingStore.setState(true);
       backSubscription.remove();
       Keyboard.dismiss();
       modal?.dismiss();
     };
-  }, [isOpen]);
+  }, [isClosingStore]);
+
+  /** The modal also reports a dismissal that the owner requested, after the animation. */
+  function handleDismiss(): void {
+    if (!isClosingStore.getState()) onClose();
+  }
 
   return (
     <BottomSheetModal
@@ -45,19 +86,20 @@ export function Sheet({ isOpen, onClose, hasList = false, children }: SheetProps
       topInset={insets.top}
       enableDynamicSizing={!hasList}
       snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
-      onDismiss={isOpen ? onClose : undefined}
+      onDismiss={handleDismiss}
     >
-      {hasList ? (
-        <View className="flex-1 px-5" style={{ paddingBottom: insets.bottom }}>
-          {children}
-        </View>
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="px-5 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      )}
+      <SheetContent isClosingStore={isClosingStore} hasList={hasList}>
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A modal bottom sheet of the host app. It is hidden while another screen covers its own. Text
+ * fields in it must be `BottomSheetTextInput`. A stacked sheet is a sibling, not a child.
+ */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <PresentedSheet {...sheetProps} /> : null;
 }

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { LanguageSearchField } from '@/components/LanguageSearchField';
+import { MobileDataSheet } from '@/components/MobileDataSheet';
+import { PromptSheet } from '@/components/PromptSheet';
+import { Screen } from '@/components/Screen';
+import { Spinner } from '@/components/Spinner';
+import { useLanguageNames } from '@/hooks/useLanguageNames';
+
+import { ModelList } from './ModelList';
+import { useModelsViewModel } from './useModelsViewModel';
+
+export function ModelsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { getLanguageName } = useLanguageNames();
+  const viewModel = useModelsViewModel();
+  const { status, pendingDeletion } = viewModel;
+
+  return (
+    <Screen hasList title={t('models.title')}>
+      {status === 'loading' && <Spinner size="large" className="flex-1 pb-24" />}
+      {status === 'failed' && (
+        <EmptyState
+          illustration={<IconTile isLarge icon="alert-circle-outline" />}
+          title={t('models.loadFailedTitle')}
+          message={t('models.loadFailedMessage')}
+          primaryAction={{ label: t('common.tryAgain'), onPress: viewModel.refreshModels }}
+        />
+      )}
+      {status === 'ready' && (
+        <>
+          <LanguageSearchField query={viewModel.query} onChangeQuery={viewModel.setQuery} />
+          <ModelList viewModel={viewModel} />
+        </>
+      )}
+      <MobileDataSheet download={viewModel.download} />
+      {pendingDeletion && (
+        <PromptSheet
+          isOpen
+          onClose={viewModel.cancelDeletion}
+          icon="trash-outline"
+          title={t('models.deleteTitle', { language: getLanguageName(pendingDeletion.language) })}
+          message={t('models.deleteMessage', { count: pendingDeletion.pairCount })}
+          action={{
+            label: t('common.delete'),
+            variant: 'danger',
+            onPress: viewModel.confirmDeletion,
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
