@@ -25,7 +25,7 @@ function getLevel(frequency: number): number {
 
 function buildTrie(frequencies: WordFrequencies): TrieNode {
   const root: TrieNode = { letter: '', level: NON_WORD_LEVEL, children: [] };
-  // Frequent words come first among siblings, so that a search tightens its bound early.
+  // Inserting by descending frequency orders siblings by subtree cost, as `WordTrie` requires.
   for (const [word, frequency] of [...frequencies].sort(
     ([, first], [, second]) => second - first,
   )) {

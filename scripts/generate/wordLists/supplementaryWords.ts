@@ -12,17 +12,14 @@ interface SupplementaryWords {
   abbreviations?: string;
 }
 
-const FREQUENCIES: Record<keyof SupplementaryWords, number> = {
-  oneLetter: 0.02,
-  everyday: 3e-5,
-  abbreviations: 0,
-};
+const ONE_LETTER_FREQUENCY = 0.02;
+const EVERYDAY_FREQUENCY = 3e-5;
 
 /** Used in messages in every language that has autocorrect. */
 const INTERNATIONAL_WORDS: SupplementaryWords = {
   everyday: 'ok haha wifi email online app selfie emoji',
   abbreviations:
-    'lol omg wtf btw xd xoxo xx xxx hahaha hehe hihi hmm hmmm mmm ahh ohh wow hey bye okay sorry ' +
+    'lol omg wtf btw xd xoxo xx xxx hahaha hehe hihi ah oh eh uh hm hmm hmmm mmm ahh ohh mr mrs dr dev wow hey bye okay sorry ' +
     'cool like likes link chat post www http https com pdf gif sms url usb gps tv pc km kg cm mm ' +
     'ml min whatsapp insta instagram tiktok youtube google facebook uber zoom iphone android covid',
 };
@@ -75,15 +72,21 @@ const SUPPLEMENTARY_WORDS: Partial<Record<SuggestionLanguage, SupplementaryWords
   },
 };
 
-export function getSupplementaryWords(languageCode: SuggestionLanguage): WordFrequencies {
+/** A word that is offered keeps its frequency in `sourceWords` if that is higher. */
+export function getSupplementaryWords(
+  languageCode: SuggestionLanguage,
+  sourceWords: WordFrequencies,
+): WordFrequencies {
   const languageWords = SUPPLEMENTARY_WORDS[languageCode];
   if (!languageWords) return new Map();
 
-  return new Map(
-    [INTERNATIONAL_WORDS, languageWords].flatMap((groups) =>
-      (['abbreviations', 'everyday', 'oneLetter'] as const).flatMap((group) =>
-        (groups[group]?.split(' ') ?? []).map((word) => [word, FREQUENCIES[group]] as const),
-      ),
+  const listWords = (group: keyof SupplementaryWords): string[] =>
+    [INTERNATIONAL_WORDS, languageWords].flatMap((groups) => groups[group]?.split(' ') ?? []);
+  return new Map([
+    ...listWords('abbreviations').map((word) => [word, 0] as const),
+    ...listWords('everyday').map(
+      (word) => [word, Math.max(EVERYDAY_FREQUENCY, sourceWords.get(word) ?? 0)] as const,
     ),
-  );
+    ...listWords('oneLetter').map((word) => [word, ONE_LETTER_FREQUENCY] as const),
+  ]);
 }

@@ -1,46 +1,108 @@
+import { classifyError, type ErrorKind } from './classifyError';
+import type { GetKeyDistance } from './keyDistance';
 import { APOSTROPHE, getBareSpelling } from './letters';
 import type { Candidate } from './searchCandidates';
 import type { SuggestionLanguage } from './spellingLanguages';
+import { UNREACHABLE_COST, type ListedForm } from './wordTrie';
 
-interface AutocorrectionInput {
+export interface AutocorrectionInput {
   lowercaseWord: string;
-  isKnownWord: boolean;
+  /** The list's entries for the typed word. */
+  listedForms: readonly ListedForm[];
   /** Best first, without completions. */
   corrections: readonly Candidate[];
   languageCode: SuggestionLanguage;
+  getKeyDistance: GetKeyDistance;
 }
 
-export const T = { margin: 15, known: 45, total: 200, error: 60, perLetter: 5 };
+interface AutocorrectPolicy {
+  /** The lead over the runner-up that counts as certain. 20 is odds of about 7 to 1. */
+  minMargin: number;
+  /** Above this `totalCost`, a correct word that the list lacks is the likelier explanation. */
+  maxSlipCost: number;
+  /** The same limit for an `other` error, which often is just another inflection. */
+  maxMisspellingCost: number;
+  /** Capitals that grammar requires. Those of names are suggested but never forced. */
+  requiredCapital?: RegExp;
+}
 
-const REQUIRED_CAPITALS: Partial<Record<SuggestionLanguage, RegExp>> = {
-  en: /^I($|')/,
-  de: /^\p{Lu}\p{Ll}/u,
+const DEFAULT_POLICY: AutocorrectPolicy = {
+  minMargin: 21,
+  maxSlipCost: 195,
+  maxMisspellingCost: 130,
 };
 
-export function chooseAutocorrection({
-  lowercaseWord,
-  isKnownWord,
-  corrections,
-  languageCode,
-}: AutocorrectionInput): string | null {
-  const [best] = corrections;
+const POLICY_OVERRIDES: Partial<Record<SuggestionLanguage, Partial<AutocorrectPolicy>>> = {
+  de: { requiredCapital: /^\p{Lu}/u },
+  // The English list holds a whole dictionary, so an unlisted word is almost always an error.
+  en: { minMargin: 20, maxSlipCost: 240, maxMisspellingCost: 190, requiredCapital: /^I$|^I'/ },
+  // Many frequent French words are one key apart: le, me, de, se, ce.
+  fr: { minMargin: 29, maxSlipCost: 185 },
+};
+
+/** On a touch screen, mechanical errors are more frequent than the error model assumes. */
+const ERROR_DISCOUNTS: Record<ErrorKind, number> = {
+  marks: 20,
+  neighborKey: 22,
+  transposition: 5,
+  doubling: 5,
+  other: 0,
+};
+
+/** One error, with room for a missing diacritic. */
+const MAX_ERROR_COST = 70;
+const EXTRA_MISSPELLING_MARGIN = 8;
+/** The restored form must be over 100 times as frequent as the typed one. */
+const MIN_RESTORATION_MARGIN = 40;
+
+/** A listed word changes only into another form of itself: `cant` into `can't`, `i` into `I`. */
+function restoreListedWord(
+  { lowercaseWord, listedForms, corrections: [best] }: AutocorrectionInput,
+  { requiredCapital }: AutocorrectPolicy,
+): string | null {
   if (!best) return null;
-  const exact = corrections.find((c) => c.errorCost === 0);
-  if (isKnownWord) {
-    const restored = corrections.find(
-      (c) => c.errorCost > 0 && getBareSpelling(c.word.toLowerCase()) === lowercaseWord,
-    );
-    if (restored && exact && exact.totalCost - restored.totalCost >= T.known) return restored.word;
-    return exact &&
-      REQUIRED_CAPITALS[languageCode]?.test(exact.word) &&
-      !corrections.some((c) => c.word === lowercaseWord)
-      ? exact.word
-      : null;
-  }
-  if (lowercaseWord.length < 2) return null;
-  if (lowercaseWord.includes(APOSTROPHE) && !best.word.includes(APOSTROPHE)) return null;
-  const runnerUp = corrections.find((c) => c.word.toLowerCase() !== best.word.toLowerCase());
-  if (runnerUp && runnerUp.totalCost - best.totalCost < T.margin) return null;
-  if (best.totalCost > T.total || best.errorCost > T.error) return null;
-  return best.word;
+  if (best.word === listedForms[0]?.word)
+    return requiredCapital?.test(best.word) ? best.word : null;
+
+  const typedCost = Math.min(...listedForms.map(({ wordCost }) => wordCost));
+  const isRestoration = getBareSpelling(best.word.toLowerCase()) === lowercaseWord;
+  const isCertain =
+    typedCost < UNREACHABLE_COST && typedCost - best.totalCost >= MIN_RESTORATION_MARGIN;
+  return isRestoration && isCertain ? best.word : null;
+}
+
+/** A diacritic or an apostrophe takes an extra gesture, so it is deliberate. */
+function removesMarks(lowercaseWord: string, word: string): boolean {
+  return (
+    getBareSpelling(lowercaseWord) === word ||
+    (lowercaseWord.includes(APOSTROPHE) && !word.includes(APOSTROPHE))
+  );
+}
+
+function correctUnlistedWord(
+  { lowercaseWord, corrections, getKeyDistance }: AutocorrectionInput,
+  { minMargin, maxSlipCost, maxMisspellingCost }: AutocorrectPolicy,
+): string | null {
+  const [best, runnerUp] = corrections
+    .map((candidate) => {
+      const errorKind = classifyError(lowercaseWord, candidate.word.toLowerCase(), getKeyDistance);
+      return { ...candidate, errorKind, score: candidate.totalCost - ERROR_DISCOUNTS[errorKind] };
+    })
+    .sort((first, second) => first.score - second.score);
+  if (!best || best.errorCost > MAX_ERROR_COST || removesMarks(lowercaseWord, best.word))
+    return null;
+
+  const margin = (runnerUp?.score ?? Infinity) - best.score;
+  const isCertain =
+    best.errorKind === 'other'
+      ? best.totalCost <= maxMisspellingCost && margin >= minMargin + EXTRA_MISSPELLING_MARGIN
+      : best.totalCost <= maxSlipCost && margin >= minMargin;
+  return isCertain ? best.word : null;
+}
+
+/** Returns the listed word that should replace the typed one, or null if none is certain. */
+export function chooseAutocorrection(input: AutocorrectionInput): string | null {
+  const policy = { ...DEFAULT_POLICY, ...POLICY_OVERRIDES[input.languageCode] };
+  if (input.listedForms.length > 0) return restoreListedWord(input, policy);
+  return input.lowercaseWord.length > 1 ? correctUnlistedWord(input, policy) : null;
 }

@@ -1,31 +1,30 @@
-import { createKeyDistance, type LetterRows } from './keyDistance';
+import { MAX_ADJACENT_DISTANCE, MAX_DIAGONAL_DISTANCE, type GetKeyDistance } from './keyDistance';
 import { APOSTROPHE, areSimilarConsonants, isVowel, stripDiacritics } from './letters';
 
 /** The cost of each typing or spelling error, in the unit of word costs (see `COST_SCALE`). */
 export const EDIT_COSTS = {
   missingDiacritic: 8,
   wrongDiacritic: 30,
-  adjacentKey: 46,
-  diagonalKey: 54,
-  wrongVowel: 52,
+  adjacentKey: 50,
+  diagonalKey: 52,
+  wrongVowel: 54,
   similarConsonant: 58,
-  wrongLetter: 90,
+  wrongLetter: 84,
   missingApostrophe: 10,
   missingDouble: 26,
-  missingVowel: 42,
-  missingConsonant: 52,
-  extraDouble: 36,
+  missingVowel: 34,
+  missingConsonant: 46,
+  extraDouble: 42,
   extraApostrophe: 40,
   extraVowel: 58,
-  extraAdjacentKey: 66,
-  extraLetter: 72,
+  extraAdjacentKey: 62,
+  extraLetter: 68,
   transposition: 44,
+  /** See `RESPELLING_RULES`. */
+  respelling: 30,
   /** Added to an error in the first letter, which people rarely misspell. */
   firstLetter: 20,
 };
-
-const MAX_ADJACENT_DISTANCE = 1.2;
-const MAX_DIAGONAL_DISTANCE = 1.5;
 
 /** The edit costs for one typed word. */
 export interface WordEditCosts {
@@ -40,10 +39,9 @@ export interface WordEditCosts {
 /** `letters` is the trie's alphabet by symbol. The returned function takes a lowercase word. */
 export function createErrorModel(
   letters: readonly string[],
-  letterRows: LetterRows,
+  getKeyDistance: GetKeyDistance,
   locale: string,
 ): (typedWord: string) => WordEditCosts {
-  const getKeyDistance = createKeyDistance(letterRows);
   const lowercaseLetters = letters.map((letter) => letter.toLocaleLowerCase(locale));
   const omissions = Uint8Array.from(lowercaseLetters, getOmissionCost);
   const substitutionsByLetter = new Map<string, Uint8Array>();

@@ -6,6 +6,11 @@ export type LetterRows = readonly (readonly string[])[];
 /** Returns the distance between two letters' key centers in keys, or `Infinity` without a key. */
 export type GetKeyDistance = (firstLetter: string, secondLetter: string) => number;
 
+/** Keys that share an edge. */
+export const MAX_ADJACENT_DISTANCE = 1.2;
+/** Keys that share an edge or a corner. */
+export const MAX_DIAGONAL_DISTANCE = 1.5;
+
 interface KeyPosition {
   x: number;
   y: number;

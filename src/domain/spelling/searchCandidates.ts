@@ -16,16 +16,29 @@ export interface SearchOptions {
 }
 
 /** A search that finds too little is repeated with the next limit on `totalCost`. */
-const COST_LIMITS = [140, 180, 215, 250, 285];
-/** A candidate this far behind the best one is not worth a place in the strip. */
+const COST_LIMITS = [150, 210, 330];
+/** A candidate this far behind the best one is not worth suggesting. */
 const BEAM_WIDTH = 70;
 /** The search is exhaustive at least this far behind the best candidate. */
-export const MIN_SEARCH_MARGIN = 30;
+const MIN_SEARCH_MARGIN = 30;
 /** Bounds the time for input that resembles no word. */
-const MAX_VISIT_COUNT = 6000;
+const MAX_VISIT_COUNT = 3000;
+/** One more than is shown, since a candidate can be offensive or differ only in case. */
 const CANDIDATE_COUNT = 4;
+/** Errors are spread over a word, so a short prefix may hold only about one. */
+const INITIAL_ERROR_LIMIT = 80;
+const ERROR_LIMIT_PER_LETTER = 11;
 const COMPLETION_COST = 30;
 const COMPLETED_LETTER_COST = 4;
+
+/** Returns `candidates` best first, with only the best entry for each word. */
+export function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
+  return [...candidates]
+    .sort((first, second) => first.totalCost - second.totalCost)
+    .filter(
+      ({ word }, index, sorted) => sorted.findIndex((other) => other.word === word) === index,
+    );
+}
 
 /**
  * Returns the most probable words, best first: a depth-first branch-and-bound search of the trie
@@ -39,27 +52,29 @@ export function searchCandidates(
 ): Candidate[] {
   const { letters, symbols, levels, firstChildren, subtreeCosts } = trie;
   const { missingDouble, transposition, firstLetter, diagonalKey } = EDIT_COSTS;
+  const errorLimits = Array.from({ length: substitutions.length + 1 }, (_, index) =>
+    Math.min(maxErrorCost, INITIAL_ERROR_LIMIT + ERROR_LIMIT_PER_LETTER * index),
+  );
   const path: number[] = [];
   let candidates: Candidate[] = [];
   let costLimit = 0;
   let visitCount = 0;
+
+  const getBestCost = (): number => candidates[0]?.totalCost ?? Infinity;
 
   function addCandidate(node: number, depth: number, errorCost: number): void {
     const totalCost = errorCost + WORD_COSTS[levels[node]!]!;
     if (totalCost > costLimit) return;
     let word = '';
     for (let index = 0; index < depth; index += 1) word += letters[path[index]!];
-    if (candidates.some((other) => other.word === word && other.totalCost <= totalCost)) return;
 
-    candidates = [
-      ...candidates.filter((other) => other.word !== word),
-      { word, errorCost, totalCost },
-    ]
-      .sort((first, second) => first.totalCost - second.totalCost)
-      .slice(0, CANDIDATE_COUNT);
+    candidates = rankCandidates([...candidates, { word, errorCost, totalCost }]).slice(
+      0,
+      CANDIDATE_COUNT,
+    );
     costLimit = Math.min(
       costLimit,
-      candidates[0]!.totalCost + BEAM_WIDTH,
+      getBestCost() + BEAM_WIDTH,
       candidates[CANDIDATE_COUNT - 1]?.totalCost ?? Infinity,
     );
   }
@@ -67,7 +82,7 @@ export function searchCandidates(
   function visitCompletions(node: number, depth: number, cost: number): void {
     const childCost = cost + COMPLETED_LETTER_COST;
     for (let child = firstChildren[node]!; child < firstChildren[node + 1]!; child += 1) {
-      if (childCost + subtreeCosts[child]! > costLimit) continue;
+      if (childCost + subtreeCosts[child]! > costLimit) break;
       path[depth] = symbols[child]!;
       addCandidate(child, depth + 1, childCost);
       visitCompletions(child, depth + 1, childCost);
@@ -81,7 +96,7 @@ export function searchCandidates(
     const typedCosts = substitutions[index];
     const nextTypedCosts = substitutions[index + 1];
     const penalty = depth === 0 ? firstLetter : 0;
-    const errorBudget = maxErrorCost - cost;
+    const errorBudget = errorLimits[index]! - cost;
 
     if (!typedCosts) {
       addCandidate(node, depth, cost);
@@ -91,7 +106,7 @@ export function searchCandidates(
     const endChild = firstChildren[node + 1]!;
     for (let child = firstChildren[node]!; child < endChild; child += 1) {
       let budget = costLimit - cost - subtreeCosts[child]!;
-      if (budget < 0) continue;
+      if (budget < 0) break;
       if (budget > errorBudget) budget = errorBudget;
       const symbol = symbols[child]!;
       path[depth] = symbol;
@@ -129,10 +144,9 @@ export function searchCandidates(
   }
 
   for (const limit of COST_LIMITS) {
-    costLimit = limit;
+    costLimit = Math.min(limit, getBestCost() + MIN_SEARCH_MARGIN);
     visitNode(ROOT_NODE, 0, 0, 0);
-    const bestCost = candidates[0]?.totalCost ?? Infinity;
-    if (candidates.length === CANDIDATE_COUNT || bestCost + MIN_SEARCH_MARGIN <= limit) break;
+    if (candidates.length === CANDIDATE_COUNT || getBestCost() + MIN_SEARCH_MARGIN <= limit) break;
   }
   return candidates;
 }

@@ -12,7 +12,7 @@ export type SuggestionLanguage = (typeof SUGGESTION_LANGUAGES)[number];
 /** Their word lists are large enough that an unknown word is rarely a correct one. */
 // prettier-ignore
 export const AUTOCORRECT_LANGUAGES = [
-  'de', 'en', 'es', 'fr', 'it', 'nl', 'pt',
+  'de', 'en', 'es', 'fr', 'nl', 'pt',
 ] as const satisfies readonly SuggestionLanguage[];
 
 export function hasSuggestions(languageCode: LanguageCode): languageCode is SuggestionLanguage {

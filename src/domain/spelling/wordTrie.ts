@@ -1,3 +1,5 @@
+import { capitalizeWord } from './casing';
+
 /**
  * The generated form of a trie. The three node fields hold one printable ASCII character for each
  * node in breadth-first order, because Hermes stores any other string at two bytes a character.
@@ -32,10 +34,19 @@ export interface WordTrie {
   /** This and the following arrays are indexed by node. */
   symbols: Uint8Array;
   levels: Uint8Array;
-  /** The children of `node` are `firstChildren[node]` up to `firstChildren[node + 1]`. */
+  /**
+   * The children of `node` are `firstChildren[node]` up to `firstChildren[node + 1]`, in ascending
+   * order of subtree cost.
+   */
   firstChildren: Uint32Array;
   /** The lowest word cost at or below each node, which bounds a search. */
   subtreeCosts: Uint16Array;
+}
+
+export interface ListedForm {
+  word: string;
+  /** `UNREACHABLE_COST` for an unranked word. */
+  wordCost: number;
 }
 
 /** Indexed by the character codes of `WordList.levels`. */
@@ -58,15 +69,12 @@ export function decodeWordTrie(wordList: WordList): WordTrie {
   let child = nodeCount;
   firstChildren[nodeCount] = nodeCount;
   for (let node = nodeCount - 1; node >= 0; node -= 1) {
-    const firstChild = child - childCounts[node]! + CHARACTER_OFFSET;
-    let lowestCost = WORD_COSTS[levels[node]!]!;
-    while (child > firstChild) {
-      child -= 1;
-      const childCost = subtreeCosts[child]!;
-      if (childCost < lowestCost) lowestCost = childCost;
-    }
-    firstChildren[node] = firstChild;
-    subtreeCosts[node] = lowestCost;
+    const childCount = childCounts[node]! - CHARACTER_OFFSET;
+    const wordCost = WORD_COSTS[levels[node]!]!;
+    child -= childCount;
+    firstChildren[node] = child;
+    subtreeCosts[node] =
+      childCount > 0 && subtreeCosts[child]! < wordCost ? subtreeCosts[child]! : wordCost;
   }
 
   return {
@@ -78,16 +86,29 @@ export function decodeWordTrie(wordList: WordList): WordTrie {
   };
 }
 
-/** Matches `word` exactly, as a ranked or an unranked word. */
-export function containsWord(trie: WordTrie, word: string): boolean {
+/** Returns null if the trie lacks the exact `word`. */
+function findWordCost(trie: WordTrie, word: string): number | null {
   let node = ROOT_NODE;
   for (const letter of word) {
     const firstChild = trie.firstChildren[node]!;
     const childIndex = trie.symbols
       .subarray(firstChild, trie.firstChildren[node + 1])
       .indexOf(trie.letters.indexOf(letter));
-    if (childIndex < 0) return false;
+    if (childIndex < 0) return null;
     node = firstChild + childIndex;
   }
-  return trie.levels[node] !== NON_WORD_LEVEL + CHARACTER_OFFSET;
+  const levelCode = trie.levels[node]!;
+  return levelCode === NON_WORD_LEVEL + CHARACTER_OFFSET ? null : WORD_COSTS[levelCode]!;
+}
+
+/** Returns the entries for `lowercaseWord` and for its capitalized form, in that order. */
+export function findListedForms(
+  trie: WordTrie,
+  lowercaseWord: string,
+  locale: string,
+): ListedForm[] {
+  return [lowercaseWord, capitalizeWord(lowercaseWord, locale)].flatMap((word) => {
+    const wordCost = findWordCost(trie, word);
+    return wordCost === null ? [] : [{ word, wordCost }];
+  });
 }
