@@ -1,1 +1,4 @@
-export { RootLayout as default } from '@/screens/root/RootLayout';
+export {
+  RootLayout as default,
+  ROOT_LAYOUT_SETTINGS as unstable_settings,
+} from '@/screens/root/RootLayout';

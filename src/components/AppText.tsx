@@ -5,6 +5,7 @@ import { useTheme } from '@/contexts/theme';
 import type { ColorToken } from '@/styles/colors';
 
 const VARIANT_CLASSES = {
+  hero: 'font-display text-[34px] leading-[38px]',
   title: 'font-display text-[30px] leading-[36px]',
   heading: 'font-display text-[21px] leading-[26px]',
   body: 'font-body text-[15px] leading-[21px]',

@@ -1,7 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CrashBoundary } from '@/components/CrashBoundary';
@@ -9,9 +10,20 @@ import { ToastProvider } from '@/components/ToastProvider';
 import { ThemeProvider } from '@/contexts/theme';
 import { colors } from '@/styles/colors';
 
+import { useStatusRefresh } from './useStatusRefresh';
+
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.background } };
 
+/** The tabs lie under a screen that a deep link opens, so Back stays in the app. */
+export const ROOT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
+
 export function RootLayout(): ReactElement {
+  useStatusRefresh();
+  useEffect(() => {
+    // The window shows during rotation and screen transitions.
+    void setBackgroundColorAsync(colors.background);
+  }, []);
+
   return (
     <GestureHandlerRootView>
       <ThemeProvider className="flex-1 bg-background">

@@ -1,0 +1,1 @@
+export { KeyboardSettingsScreen as default } from '@/screens/keyboardSettings/KeyboardSettingsScreen';

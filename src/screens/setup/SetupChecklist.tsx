@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Spinner } from '@/components/Spinner';
+
+import type { SetupStep } from './useSetupSteps';
+
+interface SetupStepRowProps {
+  step: SetupStep;
+  stepNumber: number;
+  isNext: boolean;
+}
+
+function SetupStepRow({ step, stepNumber, isNext }: SetupStepRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`setup.${step.id}.title`);
+  const numberTile = <IconTile text={String(stepNumber)} />;
+
+  if (step.state === 'done') {
+    const checkTile = <IconTile icon="checkmark" color="success" />;
+    return <ListRow title={title} subtitle={t('setup.done')} leading={checkTile} />;
+  }
+  if (step.state === 'inProgress') {
+    const subtitle = t('setup.download.inProgress');
+    return (
+      <ListRow title={title} subtitle={subtitle} leading={numberTile} trailing={<Spinner />} />
+    );
+  }
+
+  const hasFailed = step.state === 'failed';
+  return (
+    <ListRow
+      title={title}
+      subtitle={hasFailed ? t('setup.download.failed') : step.hint}
+      subtitleColor={hasFailed ? 'danger' : 'muted'}
+      leading={numberTile}
+      trailing={
+        <Button
+          size="small"
+          variant={isNext ? 'primary' : 'secondary'}
+          className="max-w-[42%]"
+          label={t(`setup.${step.id}.action`)}
+          disabled={step.state === 'blocked'}
+          onPress={step.startStep}
+        />
+      }
+    />
+  );
+}
+
+export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
+  const nextStep = steps.find((step) => step.state !== 'done');
+  return (
+    <Card>
+      {steps.map((step, index) => (
+        <SetupStepRow key={step.id} step={step} stepNumber={index + 1} isNext={step === nextStep} />
+      ))}
+    </Card>
+  );
+}
