@@ -62,6 +62,7 @@ export function LanguagePicker({ side, viewModel }: LanguagePickerProps): ReactE
   const { languages, failure, problem } = viewModel;
   const title = t(`selection.picker.${side}`);
   const selectedLanguage = side === 'source' ? languages.sourceLang : languages.targetLang;
+  const hasDetectionFailed = side === 'source' && failure?.code === 'detectUndetermined';
   useAnnouncement(title);
 
   return (
@@ -72,9 +73,7 @@ export function LanguagePicker({ side, viewModel }: LanguagePickerProps): ReactE
           {title}
         </AppText>
       </View>
-      {side === 'source' && failure?.code === 'detectUndetermined' && (
-        <Notice icon="help-circle-outline" {...describeFailure(failure)} />
-      )}
+      {hasDetectionFailed && <Notice icon="help-circle-outline" {...describeFailure(failure)} />}
       {query === '' && <SavedPairs viewModel={viewModel} />}
       <LanguageSearchField
         query={query}
@@ -84,7 +83,7 @@ export function LanguagePicker({ side, viewModel }: LanguagePickerProps): ReactE
       <LanguageList
         query={query}
         selectedLanguage={problem ? null : selectedLanguage}
-        includesAutoDetect={side === 'source'}
+        includesAutoDetect={side === 'source' && !hasDetectionFailed}
         onSelectLanguage={(language) => viewModel.selectLanguage(side, language)}
         ListComponent={BottomSheetFlatList}
       />

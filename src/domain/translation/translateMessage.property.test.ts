@@ -1,5 +1,5 @@
 import { createStubEngine } from '@test/fakes/stubEngine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSentenceCache } from './sentenceCache';
 import { translateMessage } from './translateMessage';
