@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { convertToHiragana } from '@/domain/text/hiragana';
+import { convertToHiragana } from '@/domain/text/kana';
 
 export interface IpadicEntry {
   text: string;
@@ -50,8 +50,11 @@ export function readIpadicEntries(): IpadicEntry[] {
 
 /** Returns a function that gives IPADIC's cost of one context following another. */
 export function readIpadicMatrix(): (previousContextId: number, nextContextId: number) => number {
-  const [header = '', ...lines] = readLines('matrix.def');
-  const size = parseInt(header, 10);
-  return (previousContextId, nextContextId) =>
-    Number(lines[previousContextId * size + nextContextId]?.split(' ')[2]);
+  // After a header, the lines are `previous next cost` in row-major order.
+  const lines = readLines('matrix.def');
+  const size = parseInt(lines[0] ?? '', 10);
+  return (previousContextId, nextContextId) => {
+    const line = lines[1 + previousContextId * size + nextContextId] ?? '';
+    return Number(line.slice(line.lastIndexOf(' ')));
+  };
 }

@@ -1,5 +1,5 @@
 import { createWordTable } from '@/domain/composers/conversion/dictionaryWord';
-import { convertToHiragana } from '@/domain/text/hiragana';
+import { convertToHiragana } from '@/domain/text/kana';
 
 import { readIpadicEntries, type IpadicEntry } from './ipadic';
 import { createContextModel } from './kanjiContextModel';

@@ -3,7 +3,7 @@ import { disassemble } from 'es-hangul';
 import kanjiDictionary from '@/generated/composers/kanji.json';
 import pinyinDictionary from '@/generated/composers/pinyin.json';
 
-import { convertToHiragana } from '../text/hiragana';
+import { convertToHiragana } from '../text/kana';
 import { parseWords } from './conversion/dictionaryWord';
 import { findTableRows } from './conversion/sortedTable';
 import { getComposer } from './getComposer';

@@ -1,4 +1,4 @@
-import { convertToHiragana } from '../text/hiragana';
+import { convertToHiragana } from '../text/kana';
 import { normalizeSearchText } from '../text/searchText';
 import { RECORD_SEPARATOR, TERM_SEPARATOR, type Emoji, type KeywordLanguage } from './emoji';
 import { getKeywordLanguage, loadKeywordRecords } from './emojiKeywords';

@@ -1,5 +1,4 @@
-import { toKatakana } from 'wanakana';
-
+import { convertToKatakana } from '../../text/kana';
 import type { Candidate, Composer } from '../composer';
 import type { LatticeWord } from '../conversion/dictionaryWord';
 import { selectCloseTexts } from '../conversion/searchLattice';
@@ -62,7 +61,7 @@ function getCandidates(input: string, maxCount: number): Candidate[] {
   const predictions = createCandidates(predictWords(composingText));
   const bestCandidates =
     pendingLetters === '' ? [...conversions, ...predictions] : [...predictions, ...conversions];
-  const plainKana = createCandidates([kana, toKatakana(kana)]);
+  const plainKana = createCandidates([kana, convertToKatakana(kana)]);
   const leadingWords = findLeadingWords(kana, maxCount).map(({ text, endIndex }) => ({
     text,
     remainingInput: kana.slice(endIndex),
