@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/theme';
@@ -12,12 +12,17 @@ const VARIANT_CLASSES = {
   strong: 'font-strong text-[15px] leading-[21px]',
   secondary: 'font-body text-[13px] leading-[18px]',
   label: 'font-strong text-[13px] leading-[18px]',
+  tab: 'font-strong text-[12px] leading-[16px]',
   caption: 'font-body text-[11px] leading-[14px]',
   // The user's own text is in the system font, which covers every script.
   message: 'text-[16px] leading-[22px]',
   result: 'text-[16px] font-semibold leading-[22px]',
+  candidate: 'text-[19px] leading-[26px]',
   largeResult: 'text-[19px] font-semibold leading-[26px]',
 };
+
+/** Limits the system's font scale inside a view of fixed height. 0 means no limit. */
+export const MaxFontScaleContext = createContext(0);
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
@@ -35,8 +40,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...textProps}

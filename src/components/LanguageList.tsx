@@ -19,6 +19,7 @@ interface LanguageListProps {
   query: string;
   selectedLanguage: SourceLanguage | null;
   includesAutoDetect: boolean;
+  excludedLanguage?: SourceLanguage;
   onSelectLanguage(language: SourceLanguage): void;
   /** A bottom sheet passes its own list, which scrolls together with the sheet's gestures. */
   ListComponent?: ComponentType<FlatListProps<SourceLanguage>>;
@@ -29,13 +30,14 @@ export function LanguageList({
   query,
   selectedLanguage,
   includesAutoDetect,
+  excludedLanguage,
   onSelectLanguage,
   ListComponent = FlatList,
 }: LanguageListProps): ReactElement {
   const { t } = useTranslation();
   const { getLanguageName } = useLanguageNames();
   const { models } = useModels();
-  const matches = useLanguageSearch(query);
+  const matches = useLanguageSearch(query).filter((language) => language !== excludedLanguage);
 
   const missingLanguages = getMissingLanguages(models, matches);
   const downloadedLanguages = matches.filter((language) => !missingLanguages.includes(language));

@@ -24,11 +24,11 @@ export function Notice({
   title,
   detail,
   action,
-  className = 'rounded-2xl bg-card px-4 py-2',
+  className = 'min-h-[58px] rounded-2xl bg-card px-4 py-2',
 }: NoticeProps): ReactElement {
   useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
-    <View className={`min-h-[58px] flex-row items-center gap-2.5 ${className}`}>
+    <View className={`flex-row items-center gap-2.5 ${className}`}>
       <Icon name={icon} color={iconColor} />
       <View className="flex-1">
         <AppText variant="strong">{title}</AppText>

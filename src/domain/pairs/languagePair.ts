@@ -49,9 +49,9 @@ export function getFallbackLanguages(
 /** Returns null while the source is `auto` and no other language has been identified. */
 export function swapLanguages(
   { sourceLang, targetLang }: PairLanguages,
-  identifiedLanguage?: LanguageCode,
+  identifiedLanguage: SourceLanguage = 'auto',
 ): PairLanguages | null {
   const newTarget = sourceLang === 'auto' ? identifiedLanguage : sourceLang;
-  if (!newTarget || newTarget === targetLang) return null;
+  if (newTarget === 'auto' || newTarget === targetLang) return null;
   return { sourceLang: targetLang, targetLang: newTarget };
 }

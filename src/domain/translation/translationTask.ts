@@ -43,7 +43,7 @@ export interface TranslationTask {
   clearTranslation(): void;
 }
 
-function getLatestOutcome(state: TranslationState): TranslationOutcome | null {
+export function getLatestOutcome(state: TranslationState): TranslationOutcome | null {
   if (state.status === 'success') return state.outcome;
   return state.status === 'pending' ? state.previousOutcome : null;
 }

@@ -30,3 +30,8 @@ export function isPasswordField(fieldType: FieldType): boolean {
 export function isSensitiveField(fieldType: FieldType): boolean {
   return isPasswordField(fieldType) || NUMERIC_FIELD_TYPES.includes(fieldType);
 }
+
+/** A field for running text, as opposed to an address, a secret or a number. */
+export function isProseField(fieldType: FieldType): boolean {
+  return fieldType === 'message' || fieldType === 'text';
+}

@@ -11,6 +11,8 @@ const MAX_SYLLABLE_COUNT = 20;
 const MAX_LETTER_COUNT = MAX_SYLLABLE_COUNT * 6;
 /** The number of homophones that are tried inside a sentence. */
 const MAX_HOMOPHONE_COUNT = 2;
+/** Keeps the best candidate the same when the caller asks for only one. */
+const MIN_FIRST_WORD_COUNT = 9;
 const BEAM_WIDTH = 2;
 const MAX_SENTENCE_COUNT = 2;
 /** A second sentence is offered only if its cost is this close to that of the best. */
@@ -35,7 +37,8 @@ function getCandidates(input: string, maxCount: number): Candidate[] {
   if (input === '') return [];
   const convertedInput = getConvertedInput(input);
   const query = { input: convertedInput, tokensByIndex: tokenizePinyin(convertedInput) };
-  const firstWords = findPinyinWords({ ...query, maxWordCount: maxCount }, 0);
+  const maxWordCount = Math.max(maxCount, MIN_FIRST_WORD_COUNT);
+  const firstWords = findPinyinWords({ ...query, maxWordCount }, 0);
   const { sentences, bestWords } = searchLattice({
     length: convertedInput.length,
     beamWidth: BEAM_WIDTH,

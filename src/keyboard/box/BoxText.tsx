@@ -1,0 +1,93 @@
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { getTextDirection } from '@/domain/text/textDirection';
+import type { TextBox } from '@/domain/typing/textBox';
+
+import { useSession } from '../session/sessionContext';
+import { splitIntoChunks, splitIntoWords, type TextSlice } from './textChunks';
+
+const LINE_HEIGHT = 22;
+
+interface SliceProps extends TextSlice {
+  onPressWord(word: TextSlice): void;
+}
+
+/** React Native cannot map a touch to a text offset, so each word is its own touch target. */
+const Word = memo(function Word({ onPressWord, ...word }: SliceProps): ReactElement {
+  return (
+    <Text role="none" onPress={() => onPressWord(word)}>
+      {word.text}
+    </Text>
+  );
+});
+
+const Chunk = memo(function Chunk({ onPressWord, ...chunk }: SliceProps): ReactElement[] {
+  return splitIntoWords(chunk).map((word) => (
+    <Word key={word.start} {...word} onPressWord={onPressWord} />
+  ));
+});
+
+const CARET = <View className="-mx-px h-[17px] w-0.5 translate-y-[3px] bg-accent" />;
+
+interface BoxTextProps {
+  box: TextBox;
+  label: string;
+  placeholder: string;
+  maxLineCount: number;
+}
+
+/** Draws the text and the caret of `box`. A tap moves the caret to the end of a word. */
+export function BoxText({ box, label, placeholder, maxLineCount }: BoxTextProps): ReactElement {
+  const { typing } = useSession();
+  const { text, cursor } = useStore(box.store);
+  const scrollRef = useRef<ScrollView>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const maxHeight = maxLineCount * LINE_HEIGHT;
+
+  // The caret's position on screen is unknown, so its share of the text stands in for it.
+  const scrollOffset = Math.max(0, contentHeight - maxHeight) * (cursor / (text.length || 1));
+  useEffect(
+    () => scrollRef.current?.scrollTo({ y: scrollOffset, animated: false }),
+    [scrollOffset],
+  );
+
+  const pressWord = useCallback(
+    (word: TextSlice): void => {
+      const end = word.start + word.text.trimEnd().length;
+      // A second tap on a word reaches its start.
+      const offset = end === box.store.getState().cursor ? word.start : end;
+      typing.finishWord(() => box.setCursor(offset));
+    },
+    [box, typing],
+  );
+
+  function renderChunks(slice: TextSlice): ReactElement[] {
+    return splitIntoChunks(slice).map((chunk) => (
+      <Chunk key={chunk.start} {...chunk} onPressWord={pressWord} />
+    ));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      style={{ maxHeight, direction: getTextDirection(text || placeholder) }}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+    >
+      <Pressable
+        testID="box-text"
+        aria-label={text ? `${label}: ${text}` : label}
+        onPress={() => typing.finishWord(() => box.setCursor(box.getText().length))}
+      >
+        <AppText variant="message" color={text ? 'foreground' : 'muted'} aria-hidden>
+          {renderChunks({ text: text.slice(0, cursor), start: 0 })}
+          {CARET}
+          {text ? renderChunks({ text: text.slice(cursor), start: cursor }) : placeholder}
+        </AppText>
+      </Pressable>
+    </ScrollView>
+  );
+}
