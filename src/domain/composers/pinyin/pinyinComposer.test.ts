@@ -94,3 +94,12 @@ test('every candidate of any input consumes some of it', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('the best candidate does not depend on maxCount', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^([bmzxj][aiu]?n?){1,4}$/), (input) => {
+      expect(getTexts(input, 1)[0]).toBe(getTexts(input, 60)[0]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
