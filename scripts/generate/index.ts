@@ -10,4 +10,4 @@ generateLicenses();
 generateEmojiData();
 generatePinyinDictionary();
 generateKanjiDictionary();
-void generateWordLists();
+generateWordLists();

@@ -11,6 +11,8 @@ import { getSupplementaryWords } from './supplementaryWords';
 
 /** By word length. Rarer short entries are mostly abbreviations, which would hide typos. */
 const MIN_SHORT_WORD_FREQUENCIES: Record<number, number> = { 1: 1e-3, 2: 2e-5, 3: 4e-7 };
+/** Only autocorrect needs to recognize rarer words. */
+const MIN_SUGGESTION_FREQUENCY = 6e-7;
 /** Subtitles repeat their characters' names far more often than messages do. */
 const NAME_FREQUENCY_FACTOR = 0.2;
 /** A shorter word that the dictionary rejects is usually a fragment or a scanning error. */
@@ -59,7 +61,10 @@ export function collectWords(
   languageCode: SuggestionLanguage,
   isCorrect: IsCorrect,
 ): WordFrequencies {
-  const sourceWords = readFrequencies(languageCode);
+  const minFrequency = hasAutocorrect(languageCode) ? 0 : MIN_SUGGESTION_FREQUENCY;
+  const sourceWords = new Map(
+    [...readFrequencies(languageCode)].filter(([, frequency]) => frequency >= minFrequency),
+  );
   const words = selectCorrectWords(languageCode, sourceWords, isCorrect);
   const addWord = (frequency: number, word: string): void => {
     words.set(word, Math.max(frequency, words.get(word) ?? 0));

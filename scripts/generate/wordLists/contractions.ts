@@ -15,8 +15,8 @@ interface ContractionRule {
   share: number;
 }
 
-const VOWEL_START = /^[aàâeéèêhiîoôœuy]/;
-const MIN_CONTRACTION_FREQUENCY = 3e-7;
+const VOWEL_START = /^[aâeéèêhiîoôœuy]/;
+const MIN_CONTRACTION_FREQUENCY = 5e-7;
 
 function createElisionRules(shares: Record<string, number>, hosts: RegExp): ContractionRule[] {
   return Object.entries(shares).map(([prefix, share]) => ({
@@ -45,6 +45,7 @@ const CONTRACTION_RULES: Partial<Record<SuggestionLanguage, ContractionRule[]>> 
     ...createElisionRules({ j: 0.7 }, /^(ai|avais|étais|aime|espère)$/),
     ...createElisionRules({ qu: 0.3, lorsqu: 0.004, puisqu: 0.002 }, /^(ils?|elles?|on|une?|est)$/),
     ...createElisionRules({ jusqu: 0.02 }, /^(à|aux?|ici|où|en)$/),
+    ...createElisionRules({ qu: 0.01 }, /^à$/),
   ],
   it: [
     ...createElisionRules({ l: 0.3, un: 0.05, dell: 0.08, all: 0.05, nell: 0.02, dall: 0.02, sull: 0.01 }, VOWEL_START),

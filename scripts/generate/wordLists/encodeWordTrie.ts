@@ -3,7 +3,6 @@ import {
   COST_PER_LEVEL,
   COST_SCALE,
   MAX_FIELD_VALUE,
-  NON_WORD_LEVEL,
   UNRANKED_LEVEL,
   type WordList,
 } from '@/domain/spelling/wordTrie';
@@ -12,6 +11,7 @@ import {
 export type WordFrequencies = Map<string, number>;
 
 interface TrieNode {
+  /** Empty for the root and for an end leaf. */
   letter: string;
   level: number;
   children: TrieNode[];
@@ -24,30 +24,35 @@ function getLevel(frequency: number): number {
 }
 
 function buildTrie(frequencies: WordFrequencies): TrieNode {
-  const root: TrieNode = { letter: '', level: NON_WORD_LEVEL, children: [] };
-  // Inserting by descending frequency orders siblings by subtree cost, as `WordTrie` requires.
-  for (const [word, frequency] of [...frequencies].sort(
-    ([, first], [, second]) => second - first,
-  )) {
+  const root: TrieNode = { letter: '', level: 0, children: [] };
+  // In this order, the word that creates a node is the most frequent below it, and siblings are
+  // created in ascending order of level.
+  const sortedWords = [...frequencies].sort((first, second) => second[1] - first[1]);
+
+  for (const [word, frequency] of sortedWords) {
     let node = root;
-    for (const letter of word) {
+    for (const letter of [...word, '']) {
       let child = node.children.find((sibling) => sibling.letter === letter);
       if (!child) {
-        child = { letter, level: NON_WORD_LEVEL, children: [] };
+        child = { letter, level: getLevel(frequency), children: [] };
         node.children.push(child);
       }
       node = child;
     }
-    node.level = getLevel(frequency);
   }
   return root;
 }
 
 export function encodeWordTrie(frequencies: WordFrequencies): Omit<WordList, 'offensiveWords'> {
   const nodes = [buildTrie(frequencies)];
-  for (const node of nodes) nodes.push(...node.children);
+  for (const node of nodes) {
+    // A leaf ends a word by itself, so an end leaf without siblings is redundant.
+    if (node.children.every((child) => child.letter === '')) node.children = [];
+    nodes.push(...node.children);
+  }
 
-  const alphabet = [...new Set(nodes.map((node) => node.letter))].join('');
+  const letters = [...new Set(nodes.map((node) => node.letter))];
+  const alphabet = letters.join('');
   if (alphabet.length > MAX_FIELD_VALUE) {
     throw new RangeError(
       `alphabet must have at most ${MAX_FIELD_VALUE} letters, received ${alphabet}`,
@@ -58,8 +63,7 @@ export function encodeWordTrie(frequencies: WordFrequencies): Omit<WordList, 'of
 
   return {
     alphabet,
-    // The root has no letter, and takes the first unused symbol.
-    symbols: encodeField(({ letter }) => (letter ? alphabet.indexOf(letter) : alphabet.length)),
+    symbols: encodeField((node) => letters.indexOf(node.letter)),
     childCounts: encodeField((node) => node.children.length),
     levels: encodeField((node) => node.level),
   };

@@ -1,28 +1,21 @@
-import { loadModule } from 'hunspell-asm';
+import { fork } from 'node:child_process';
+import path from 'node:path';
 
 import { SUGGESTION_LANGUAGES } from '@/domain/spelling/spellingLanguages';
-import type { WordList } from '@/domain/spelling/wordTrie';
 
-import { writeGeneratedFile } from '../writeGeneratedFile';
-import { collectWords } from './collectWords';
-import { withDictionaries } from './dictionary';
-import { encodeWordTrie } from './encodeWordTrie';
-import { findOffensiveWords } from './offensiveWords';
-import { WORD_LIST_SOURCES } from './wordListSources';
+const PROCESS_COUNT = 4;
 
-export async function generateWordLists(): Promise<void> {
-  const hunspellFactory = await loadModule();
-  for (const languageCode of SUGGESTION_LANGUAGES) {
-    const { dictionaryNames } = WORD_LIST_SOURCES[languageCode];
-    const words = dictionaryNames
-      ? withDictionaries(hunspellFactory, dictionaryNames, (isCorrect) =>
-          collectWords(languageCode, isCorrect),
-        )
-      : collectWords(languageCode, () => true);
-    const wordList: WordList = {
-      ...encodeWordTrie(words),
-      offensiveWords: findOffensiveWords(languageCode, words.keys()),
-    };
-    writeGeneratedFile(`wordLists/${languageCode}.json`, wordList);
+/**
+ * Starts child processes, because checking half a million words takes over 30 s on one core.
+ * The parent exits after its children, and fails if one of them does.
+ */
+export function generateWordLists(): void {
+  for (let processIndex = 0; processIndex < PROCESS_COUNT; processIndex += 1) {
+    const languageCodes = SUGGESTION_LANGUAGES.filter(
+      (_, index) => index % PROCESS_COUNT === processIndex,
+    );
+    fork(path.join(__dirname, 'wordListProcess.ts'), languageCodes).on('exit', (exitCode) => {
+      if (exitCode !== 0) process.exitCode = 1;
+    });
   }
 }

@@ -2,7 +2,7 @@ import { APOSTROPHE } from '@/domain/spelling/letters';
 import type { SuggestionLanguage } from '@/domain/spelling/spellingLanguages';
 
 /** English profanity occurs in the subtitles of every language. */
-const INTERNATIONAL_PATTERN = /fuck|^(bull)?shit|bitch|asshole|^nigg[ae]|^porn/;
+const INTERNATIONAL_PATTERN = /fuck|bullshit|^shit$|bitch|asshole|^nigg(a|er)|^porn($|[oô])/;
 
 /**
  * Model-written. `naughty-words` lists base forms for half of the languages; these patterns add
@@ -18,8 +18,8 @@ const OFFENSIVE_PATTERNS: Record<SuggestionLanguage, RegExp> = {
   da: /^(luder|kneppe|røvhul|fisse|kælling|perker|neger|lorte|pik(ken)?$)/,
   de: /^(ge|ver)?fick|schei(ß|ss)|arschl|^arsch|^fotze|^huren?($|s)|^wichs|^schlampen?$|^nutten?$|^neger|^schwuchtel/,
   el: /^(γαμ[ωώηήι](?!λ)|γάμησ|μαλ[αά]κ(ας?|ες|ία|ίες)$|πουτ[αά]ν|πο[υύ]στ|σκατ|μουν[ίι]|αρχ[ίι]δ|καρι[όο]λ|κ[ωώ]λο|πο[υύ]τσ|αράπη)/,
-  en: /^(arse(hole)?s?|asses|(dumb|jack|smart|fat)ass(es)?|bastards?|blowjobs?|boob(s|ies)|chinks?|cocksuck\w*|cunts?|dick(s|heads?)|dildos?|douche\w*|dykes?|fag(got)?s?|gooks?|handjobs?|hookers|japs?|kikes?|negro(es)?|piss\w*|pricks?|pussies|rap(ed|es|ists)|retard(s|ed)?|skanks?|slut\w*|spics?|trann(y|ies)|twats?|wank\w*|wetbacks?|whor(e\w*|ing)|wops?|\w+shit\w{0,2})$/,
-  eo: /^(fik|merd|putin|kac[oa]|piĉ)/,
+  en: /^(arse(hole)?s?|asses|(dumb|jack|smart|fat)ass(es)?|bastards?|blowjobs?|boob(s|ies)|chinks?|cocksuck\w*|cunts?|dick(s|heads?)|dildos?|douche\w*|dykes?|fag(got)?s?|gooks?|handjobs?|hookers|japs?|kikes?|negro(es)?|piss\w*|pricks?|pussies|rap(ed|es|ists)|retard(s|ed)?|skanks?|slut\w*|spics?|trann(y|ies)|twats?|wank\w*|wetbacks?|whor(e\w*|ing)|wops?|\w*shit(s|e|t\w+|head\w*|hole\w*|load\w*|less)?)$/,
+  eo: /^(fik(?!s)|merd|putin|kac[oa]|piĉ)/,
   es: /^(put[ao]s?|putita|mierdas?|jod(e[rns]?|id[ao]s?|iendo|an?|as|ió|er[lmt]\w+)|jódete|foll(ar\w*|ando|ad[ao]|[oóéa])|coños?|cabr(ón|ona|ones)|pendej\w+|maric(as?|ón|ones)|gilipoll\w+|ching\w+|pollas?|vergas?|zorras?|cojones|culos?|tetas|sudacas?|cag(ar|o|ada|ado))$/,
   et: /^(pers[es]|sit[at]|munn|türa|vitt|lits(i|id)?$|hoor(a|ad)?$|kepp(i|ida)$|pede(d|rast)?$|neeg[er])/,
   fa: /^(جنده|کسکش|کونی|مادرجنده|حرومزاده|حرامزاده|کیر$|گه$)/,
@@ -29,10 +29,10 @@ const OFFENSIVE_PATTERNS: Record<SuggestionLanguage, RegExp> = {
   hu: /^((ki|meg|el|le)?b[a]sz[dznots]|kurv|fasz|picsá?|geci|buzi|szar($|t$|os|ba|ság|házi)|segg|ribanc|pina)/,
   id: /^(kontol|memek|ngentot|bangsat|bajingan|pelacur|jalang|keparat|brengsek|lonte|perek|jancuk|tai)$/,
   it: /^(cazz|stronz|puttan|coglion|fott[eiuo]|(vaf)?fancul|merd|froc[ie]|negr[oiae]$|troi[ae]$|incazz|pompin|minchi)/,
-  lt: /^(šūd|kurv|byb|pyzd|kekš|pis[kit]|supist|nach|ble?t$|pyder|šikn|kalė$|kalės$)/,
-  lv: /^(sūd(s|i|u|a|ā|os|us|īg.*)$|dirs|mauk|pimp|pizd|pis[iet]|kuce|bļa|pediņ|nēģer)/,
-  mk: /^((за|на|по|од|с)?еб[аеио]|курв|пичк|гомн|педер|кучк|кур$|курац|газ(от)?$|срањ|копил)/,
-  nl: /^(kut|klote|klootzak|neuk|geneukt|hoer(en|tje)?$|slet|flikkers?$|neger|kanker[a-z]|lul(len)?$)/,
+  lt: /^(šūd|kurv|byb|pyzd|kekš|pis(k|i|ti)|supist|nach|ble?t$|pyder|šikn|kalė$|kalės$)/,
+  lv: /^(sūd(s|i|u|a|ā|os|us|īg.*)$|dirs|mauk|pimp|pizd|pis(i|t$)|kuce|bļa|pediņ|nēģer)/,
+  mk: /^((за|на|по|од)?еб[аеио]|курв|пичк|гомн|педер|кучк|кур$|курац|газ(от)?$|срањ|копил)/,
+  nl: /^(kut|klote|klootzak|neuk|geneukt|hoer(en|tje)?$|slet|flikkers?$|negers?$|kanker[a-z]|lul(len)?$)/,
   no: /^(faen|fitt[ea]|knull|hor[ae][nr]?$|rasshøl|drittsekk|kuk(k|en|ken)?$|neger|jævl)/,
   pl: /kurw|pierd[oa]l|^(za|wy|po|prze|od|z|u)?jeb|^(c?huj|pizd|cip[aękoy]|gówn|dziwk|kutas|ciot[ay]$|czarnuch|dup(a|ę|ie|y|ek|ku)$)/,
   pt: /^(put[ao]s?|merdas?|fod[aeiou]\w*|fud\w+|caralhos?|porras?|b[ou]cetas?|cuzão|v[ie]ados?|vadias?|bichas|piroca|punheta|crioulos?)$/,

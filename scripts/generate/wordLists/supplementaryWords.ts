@@ -21,7 +21,7 @@ const INTERNATIONAL_WORDS: SupplementaryWords = {
   abbreviations:
     'lol omg wtf btw xd xoxo xx xxx hahaha hehe hihi ah oh eh uh hm hmm hmmm mmm ahh ohh mr mrs dr dev wow hey bye okay sorry ' +
     'cool like likes link chat post www http https com pdf gif sms url usb gps tv pc km kg cm mm ' +
-    'ml min whatsapp insta instagram tiktok youtube google facebook uber zoom iphone android covid',
+    'ml min whatsapp insta instagram tiktok youtube google facebook zoom iphone android covid',
 };
 
 const SUPPLEMENTARY_WORDS: Partial<Record<SuggestionLanguage, SupplementaryWords>> = {

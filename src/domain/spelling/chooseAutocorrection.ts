@@ -7,6 +7,8 @@ import { UNREACHABLE_COST, type ListedForm } from './wordTrie';
 
 export interface AutocorrectionInput {
   lowercaseWord: string;
+  /** True for the first word of a sentence, which may also be a name. */
+  isCapitalized: boolean;
   /** The list's entries for the typed word. */
   listedForms: readonly ListedForm[];
   /** Best first, without completions. */
@@ -51,6 +53,8 @@ const ERROR_DISCOUNTS: Record<ErrorKind, number> = {
 
 /** One error, with room for a missing diacritic. */
 const MAX_ERROR_COST = 70;
+/** About the 3,000 most frequent words. */
+const MAX_SENTENCE_START_COST = 108;
 const EXTRA_MISSPELLING_MARGIN = 8;
 /** The restored form must be over 100 times as frequent as the typed one. */
 const MIN_RESTORATION_MARGIN = 40;
@@ -79,8 +83,13 @@ function removesMarks(lowercaseWord: string, word: string): boolean {
   );
 }
 
+/** An unlisted name is likelier than a typo for a rare word or for another name. */
+function isCommonSentenceStart({ word, totalCost, errorCost }: Candidate): boolean {
+  return word === word.toLowerCase() && totalCost - errorCost <= MAX_SENTENCE_START_COST;
+}
+
 function correctUnlistedWord(
-  { lowercaseWord, corrections, getKeyDistance }: AutocorrectionInput,
+  { lowercaseWord, isCapitalized, corrections, getKeyDistance }: AutocorrectionInput,
   { minMargin, maxSlipCost, maxMisspellingCost }: AutocorrectPolicy,
 ): string | null {
   const [best, runnerUp] = corrections
@@ -91,6 +100,8 @@ function correctUnlistedWord(
     .sort((first, second) => first.score - second.score);
   if (!best || best.errorCost > MAX_ERROR_COST || removesMarks(lowercaseWord, best.word))
     return null;
+
+  if (isCapitalized && best.errorKind !== 'marks' && !isCommonSentenceStart(best)) return null;
 
   const margin = (runnerUp?.score ?? Infinity) - best.score;
   const isCertain =

@@ -1,25 +1,21 @@
 import { applyCasing, detectCasing } from './casing';
 import { chooseAutocorrection } from './chooseAutocorrection';
 import { createErrorModel } from './errorModel';
+import { findCompletions, findCorrections } from './findCandidates';
 import { createKeyDistance, type LetterRows } from './keyDistance';
 import { APOSTROPHE } from './letters';
+import { orderSuggestions, SUGGESTION_COUNT } from './orderSuggestions';
 import { findRespellings } from './respellings';
-import { rankCandidates, searchCandidates, type Candidate } from './searchCandidates';
+import { rankCandidates, type Candidate } from './searchCandidates';
 import type { Speller, SpellingResult } from './speller';
 import { hasAutocorrect, type SuggestionLanguage } from './spellingLanguages';
 import { decodeWordTrie, findListedForms, type WordList } from './wordTrie';
 
-const SUGGESTION_COUNT = 3;
 /** Longer than any word in the lists. */
 const MAX_WORD_LENGTH = 40;
 const TYPOGRAPHIC_APOSTROPHE = '’';
-const CLITIC_PATTERN = /^(\p{L}|qu)'|'s?$|^'/u;
-/** About one error in a short word, two in a medium one and three in a long one. */
-const BASE_ERROR_COST = 40;
-const ERROR_COST_PER_LETTER = 18;
-/** A prefix is completed despite one common error, once it is long enough to be recognized. */
-const MAX_PREFIX_ERROR_COST = 54;
-const PREFIX_ERROR_COST_PER_LETTER = 12;
+/** An elided prefix, a possessive ending or a quotation mark. */
+const CLITIC_PATTERN = /^(\p{L}|qu)?'|'s?$/gu;
 
 export function createSpeller(
   languageCode: SuggestionLanguage,
@@ -35,37 +31,26 @@ export function createSpeller(
     return !offensiveWords.has(word.toLocaleLowerCase(languageCode));
   }
 
-  function findCandidates(
+  function findAutocorrection(
     lowercaseWord: string,
-  ): Record<'corrections' | 'completions', Candidate[]> {
-    const editCosts = getEditCosts(lowercaseWord);
-    const letterCount = lowercaseWord.length;
-    return {
-      corrections: rankCandidates([
-        ...findRespellings(trie, lowercaseWord, languageCode),
-        ...searchCandidates(trie, editCosts, {
-          maxErrorCost: BASE_ERROR_COST + ERROR_COST_PER_LETTER * letterCount,
-          includesCompletions: false,
-        }),
-      ]),
-      completions: searchCandidates(trie, editCosts, {
-        maxErrorCost: Math.min(MAX_PREFIX_ERROR_COST, PREFIX_ERROR_COST_PER_LETTER * letterCount),
-        includesCompletions: true,
-      }),
-    };
-  }
-
-  function findAutocorrection(lowercaseWord: string, corrections: Candidate[]): string | null {
+    corrections: Candidate[],
+    isCapitalized: boolean,
+  ): string | null {
     if (!hasAutocorrect(languageCode) || !isInoffensive(lowercaseWord)) return null;
-    const listedForms = findListedForms(trie, lowercaseWord, languageCode);
+
     // The list cannot hold every possessive and elision, so a listed stem is accepted.
-    const stem = lowercaseWord.replace(CLITIC_PATTERN, '');
-    const hasListedStem = findListedForms(trie, stem, languageCode).length > 0;
-    if (listedForms.length === 0 && hasListedStem) return null;
+    const listedForms = findListedForms(trie, lowercaseWord, languageCode);
+    const stemForms = findListedForms(
+      trie,
+      lowercaseWord.replace(CLITIC_PATTERN, ''),
+      languageCode,
+    );
+    if (listedForms.length === 0 && stemForms.length > 0) return null;
 
     // Offensive words compete too, so that a mistyped one does not become an unrelated word.
     const word = chooseAutocorrection({
       lowercaseWord,
+      isCapitalized,
       listedForms,
       corrections,
       languageCode,
@@ -81,24 +66,27 @@ export function createSpeller(
     const typedWord = word.normalize('NFC');
     const casing = detectCasing(typedWord, languageCode);
     const apostrophe = word.includes(TYPOGRAPHIC_APOSTROPHE) ? TYPOGRAPHIC_APOSTROPHE : APOSTROPHE;
-    const lowercaseWord = typedWord
-      .toLocaleLowerCase(languageCode)
-      .replaceAll(apostrophe, APOSTROPHE);
     const formatWord = (listedWord: string): string =>
       applyCasing(listedWord, casing, languageCode).replaceAll(APOSTROPHE, apostrophe);
 
-    const { corrections, completions } = findCandidates(lowercaseWord);
+    const lowercaseWord = typedWord
+      .toLocaleLowerCase(languageCode)
+      .replaceAll(apostrophe, APOSTROPHE);
+    const editCosts = getEditCosts(lowercaseWord);
+    const completions = findCompletions(trie, editCosts);
+    const corrections = rankCandidates([
+      ...findRespellings(trie, lowercaseWord, languageCode),
+      ...findCorrections(trie, editCosts),
+    ]);
+
     // Any other casing marks a name or an acronym.
     const isCorrectable =
       casing === 'lowercase' || (casing === 'capitalized' && context.isSentenceStart);
-    const correctedWord = isCorrectable ? findAutocorrection(lowercaseWord, corrections) : null;
+    const correctedWord = isCorrectable
+      ? findAutocorrection(lowercaseWord, corrections, casing === 'capitalized')
+      : null;
     const autocorrection = correctedWord && formatWord(correctedWord);
-
-    const firstWord = correctedWord ?? corrections.find(({ errorCost }) => errorCost === 0)?.word;
-    const rankedWords = rankCandidates([...corrections, ...completions]).map(
-      (candidate) => candidate.word,
-    );
-    const suggestions = (firstWord ? [firstWord, ...rankedWords] : rankedWords)
+    const suggestions = orderSuggestions({ lowercaseWord, correctedWord, corrections, completions })
       .filter(isInoffensive)
       .map(formatWord);
 

@@ -26,6 +26,9 @@ export const EDIT_COSTS = {
   firstLetter: 20,
 };
 
+/** Keeps edits away from the symbol that ends a word. */
+const NON_LETTER_COST = 255;
+
 /** The edit costs for one typed word. */
 export interface WordEditCosts {
   /** By typed index, then by the symbol that was intended. A match costs 0. */
@@ -50,7 +53,9 @@ export function createErrorModel(
     const costs =
       substitutionsByLetter.get(typedLetter) ??
       Uint8Array.from(lowercaseLetters, (letter) =>
-        letter ? getSubstitutionCost(typedLetter, letter, getKeyDistance(typedLetter, letter)) : 0,
+        letter
+          ? getSubstitutionCost(typedLetter, letter, getKeyDistance(typedLetter, letter))
+          : NON_LETTER_COST,
       );
     substitutionsByLetter.set(typedLetter, costs);
     return costs;
@@ -78,6 +83,7 @@ export function createErrorModel(
 }
 
 function getOmissionCost(letter: string): number {
+  if (letter === '') return NON_LETTER_COST;
   if (letter === APOSTROPHE) return EDIT_COSTS.missingApostrophe;
   return isVowel(stripDiacritics(letter)) ? EDIT_COSTS.missingVowel : EDIT_COSTS.missingConsonant;
 }

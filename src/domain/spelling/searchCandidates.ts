@@ -1,5 +1,5 @@
 import { EDIT_COSTS, type WordEditCosts } from './errorModel';
-import { ROOT_NODE, WORD_COSTS, type WordTrie } from './wordTrie';
+import { getWordCost, ROOT_NODE, type WordTrie } from './wordTrie';
 
 export interface Candidate {
   word: string;
@@ -13,14 +13,12 @@ export interface SearchOptions {
   maxErrorCost: number;
   /** Whether a candidate may continue past the end of the typed word. */
   includesCompletions: boolean;
+  /** The search is exhaustive at least this far behind the best candidate. */
+  minMargin: number;
 }
 
 /** A search that finds too little is repeated with the next limit on `totalCost`. */
 const COST_LIMITS = [150, 210, 330];
-/** A candidate this far behind the best one is not worth suggesting. */
-const BEAM_WIDTH = 70;
-/** The search is exhaustive at least this far behind the best candidate. */
-const MIN_SEARCH_MARGIN = 30;
 /** Bounds the time for input that resembles no word. */
 const MAX_VISIT_COUNT = 3000;
 /** One more than is shown, since a candidate can be offensive or differ only in case. */
@@ -48,9 +46,9 @@ export function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
 export function searchCandidates(
   trie: WordTrie,
   { substitutions, insertions, omissions }: WordEditCosts,
-  { maxErrorCost, includesCompletions }: SearchOptions,
+  { maxErrorCost, includesCompletions, minMargin }: SearchOptions,
 ): Candidate[] {
-  const { letters, symbols, levels, firstChildren, subtreeCosts } = trie;
+  const { letters, symbols, levels, levelCosts, firstChildren } = trie;
   const { missingDouble, transposition, firstLetter, diagonalKey } = EDIT_COSTS;
   const errorLimits = Array.from({ length: substitutions.length + 1 }, (_, index) =>
     Math.min(maxErrorCost, INITIAL_ERROR_LIMIT + ERROR_LIMIT_PER_LETTER * index),
@@ -63,7 +61,7 @@ export function searchCandidates(
   const getBestCost = (): number => candidates[0]?.totalCost ?? Infinity;
 
   function addCandidate(node: number, depth: number, errorCost: number): void {
-    const totalCost = errorCost + WORD_COSTS[levels[node]!]!;
+    const totalCost = errorCost + (getWordCost(trie, node) ?? Infinity);
     if (totalCost > costLimit) return;
     let word = '';
     for (let index = 0; index < depth; index += 1) word += letters[path[index]!];
@@ -74,15 +72,15 @@ export function searchCandidates(
     );
     costLimit = Math.min(
       costLimit,
-      getBestCost() + BEAM_WIDTH,
       candidates[CANDIDATE_COUNT - 1]?.totalCost ?? Infinity,
+      Math.max(COST_LIMITS[0]!, getBestCost() + minMargin),
     );
   }
 
   function visitCompletions(node: number, depth: number, cost: number): void {
     const childCost = cost + COMPLETED_LETTER_COST;
     for (let child = firstChildren[node]!; child < firstChildren[node + 1]!; child += 1) {
-      if (childCost + subtreeCosts[child]! > costLimit) break;
+      if (childCost + levelCosts[levels[child]!]! > costLimit) break;
       path[depth] = symbols[child]!;
       addCandidate(child, depth + 1, childCost);
       visitCompletions(child, depth + 1, childCost);
@@ -95,6 +93,7 @@ export function searchCandidates(
     if (visitCount > MAX_VISIT_COUNT) return;
     const typedCosts = substitutions[index];
     const nextTypedCosts = substitutions[index + 1];
+    const previousSymbol = symbols[node];
     const penalty = depth === 0 ? firstLetter : 0;
     const errorBudget = errorLimits[index]! - cost;
 
@@ -105,7 +104,7 @@ export function searchCandidates(
 
     const endChild = firstChildren[node + 1]!;
     for (let child = firstChildren[node]!; child < endChild; child += 1) {
-      let budget = costLimit - cost - subtreeCosts[child]!;
+      let budget = costLimit - cost - levelCosts[levels[child]!]!;
       if (budget < 0) break;
       if (budget > errorBudget) budget = errorBudget;
       const symbol = symbols[child]!;
@@ -118,7 +117,7 @@ export function searchCandidates(
         if (editCost <= budget) visitNode(child, depth + 1, index + 1, cost + editCost);
       }
 
-      const omissionCost = symbol === symbols[node] ? missingDouble : omissions[symbol]! + penalty;
+      const omissionCost = symbol === previousSymbol ? missingDouble : omissions[symbol]! + penalty;
       if (omissionCost <= budget) visitNode(child, depth + 1, index, cost + omissionCost);
 
       if (nextTypedCosts && nextTypedCosts[symbol]! + transposition <= budget) {
@@ -128,7 +127,7 @@ export function searchCandidates(
 
     if (typedCosts) {
       const editCost = insertions[index]! + penalty;
-      if (editCost <= errorBudget && cost + editCost + subtreeCosts[node]! <= costLimit) {
+      if (editCost <= errorBudget && cost + editCost + levelCosts[levels[node]!]! <= costLimit) {
         visitNode(node, depth, index + 1, cost + editCost);
       }
     }
@@ -144,9 +143,9 @@ export function searchCandidates(
   }
 
   for (const limit of COST_LIMITS) {
-    costLimit = Math.min(limit, getBestCost() + MIN_SEARCH_MARGIN);
+    costLimit = Math.min(limit, getBestCost() + minMargin);
     visitNode(ROOT_NODE, 0, 0, 0);
-    if (candidates.length === CANDIDATE_COUNT || getBestCost() + MIN_SEARCH_MARGIN <= limit) break;
+    if (candidates.length === CANDIDATE_COUNT || getBestCost() + minMargin <= limit) break;
   }
   return candidates;
 }

@@ -3,13 +3,14 @@ import { capitalizeWord } from './casing';
 /**
  * The generated form of a trie. The three node fields hold one printable ASCII character for each
  * node in breadth-first order, because Hermes stores any other string at two bytes a character.
+ * Every leaf ends a word. A word that is the prefix of another has a leaf with `END_SYMBOL`.
  */
 export interface WordList {
   alphabet: string;
-  /** Indexes into `alphabet`. */
+  /** 0 for the root and for an end leaf, otherwise a one-based index into `alphabet`. */
   symbols: string;
   childCounts: string;
-  /** `NON_WORD_LEVEL`, `UNRANKED_LEVEL` or a word cost divided by `COST_PER_LEVEL`. */
+  /** The lowest word cost at or below the node divided by `COST_PER_LEVEL`, or `UNRANKED_LEVEL`. */
   levels: string;
   /** Lowercase words that the trie contains and that must never be offered. */
   offensiveWords: string[];
@@ -18,7 +19,6 @@ export interface WordList {
 /** A node field's value is its character code minus this offset. */
 export const CHARACTER_OFFSET = 32;
 export const MAX_FIELD_VALUE = 94;
-export const NON_WORD_LEVEL = 0;
 /** A correct word that is too rare to suggest. Autocorrect leaves it alone. */
 export const UNRANKED_LEVEL = MAX_FIELD_VALUE;
 export const COST_PER_LEVEL = 2;
@@ -27,20 +27,19 @@ export const COST_SCALE = 10;
 /** Above every search limit. */
 export const UNREACHABLE_COST = 1000;
 export const ROOT_NODE = 0;
+const END_SYMBOL = CHARACTER_OFFSET;
 
+/** Symbols and levels keep their character codes, so that decoding them is one native call. */
 export interface WordTrie {
-  /** Indexed by symbol. Entries below `CHARACTER_OFFSET` are empty. */
+  /** Indexed by symbol. Empty for a symbol that is not a letter. */
   letters: readonly string[];
+  /** Indexed by level. */
+  levelCosts: Uint16Array;
   /** This and the following arrays are indexed by node. */
   symbols: Uint8Array;
   levels: Uint8Array;
-  /**
-   * The children of `node` are `firstChildren[node]` up to `firstChildren[node + 1]`, in ascending
-   * order of subtree cost.
-   */
+  /** A node's children run up to the next node's first child, in ascending order of level. */
   firstChildren: Uint32Array;
-  /** The lowest word cost at or below each node, which bounds a search. */
-  subtreeCosts: Uint16Array;
 }
 
 export interface ListedForm {
@@ -49,56 +48,58 @@ export interface ListedForm {
   wordCost: number;
 }
 
-/** Indexed by the character codes of `WordList.levels`. */
-export const WORD_COSTS = Uint16Array.from({ length: 128 }, (_, characterCode) => {
-  const level = characterCode - CHARACTER_OFFSET;
-  return level > NON_WORD_LEVEL && level < UNRANKED_LEVEL
-    ? level * COST_PER_LEVEL
-    : UNREACHABLE_COST;
-});
+function computeFirstChildren(childCounts: Uint8Array): Uint32Array {
+  const nodeCount = childCounts.length;
+  const firstChildren = new Uint32Array(nodeCount + 1);
+  let firstChild = ROOT_NODE + 1;
+  for (let node = 0; node < nodeCount; node += 1) {
+    firstChildren[node] = firstChild;
+    firstChild += childCounts[node]! - CHARACTER_OFFSET;
+  }
+  firstChildren[nodeCount] = firstChild;
+  return firstChildren;
+}
 
 export function decodeWordTrie(wordList: WordList): WordTrie {
   const encoder = new TextEncoder();
-  const levels = encoder.encode(wordList.levels);
-  const childCounts = encoder.encode(wordList.childCounts);
-  const nodeCount = levels.length;
-  const firstChildren = new Uint32Array(nodeCount + 1);
-  const subtreeCosts = new Uint16Array(nodeCount);
-
-  // Children follow their parent, so one backward pass completes both arrays.
-  let child = nodeCount;
-  firstChildren[nodeCount] = nodeCount;
-  for (let node = nodeCount - 1; node >= 0; node -= 1) {
-    const childCount = childCounts[node]! - CHARACTER_OFFSET;
-    const wordCost = WORD_COSTS[levels[node]!]!;
-    child -= childCount;
-    firstChildren[node] = child;
-    subtreeCosts[node] =
-      childCount > 0 && subtreeCosts[child]! < wordCost ? subtreeCosts[child]! : wordCost;
-  }
-
   return {
-    letters: [...Array<string>(CHARACTER_OFFSET).fill(''), ...wordList.alphabet],
+    letters: [...Array<string>(END_SYMBOL + 1).fill(''), ...wordList.alphabet],
+    levelCosts: Uint16Array.from({ length: CHARACTER_OFFSET + MAX_FIELD_VALUE + 1 }, (_, code) => {
+      const level = code - CHARACTER_OFFSET;
+      return level === UNRANKED_LEVEL ? UNREACHABLE_COST : level * COST_PER_LEVEL;
+    }),
     symbols: encoder.encode(wordList.symbols),
-    levels,
-    firstChildren,
-    subtreeCosts,
+    levels: encoder.encode(wordList.levels),
+    firstChildren: computeFirstChildren(encoder.encode(wordList.childCounts)),
   };
 }
 
-/** Returns null if the trie lacks the exact `word`. */
-function findWordCost(trie: WordTrie, word: string): number | null {
-  let node = ROOT_NODE;
-  for (const letter of word) {
-    const firstChild = trie.firstChildren[node]!;
-    const childIndex = trie.symbols
-      .subarray(firstChild, trie.firstChildren[node + 1])
-      .indexOf(trie.letters.indexOf(letter));
-    if (childIndex < 0) return null;
-    node = firstChild + childIndex;
+function findChild(
+  { symbols, firstChildren }: WordTrie,
+  node: number,
+  symbol: number,
+): number | null {
+  const endChild = firstChildren[node + 1]!;
+  for (let child = firstChildren[node]!; child < endChild; child += 1) {
+    if (symbols[child] === symbol) return child;
   }
-  const levelCode = trie.levels[node]!;
-  return levelCode === NON_WORD_LEVEL + CHARACTER_OFFSET ? null : WORD_COSTS[levelCode]!;
+  return null;
+}
+
+/** Returns the cost of the word that ends at `node`, or null if none does. */
+export function getWordCost(trie: WordTrie, node: number): number | null {
+  const isLeaf = trie.firstChildren[node] === trie.firstChildren[node + 1];
+  const leaf = isLeaf ? node : findChild(trie, node, END_SYMBOL);
+  return leaf === null ? null : trie.levelCosts[trie.levels[leaf]!]!;
+}
+
+function findWordCost(trie: WordTrie, word: string): number | null {
+  let node: number | null = ROOT_NODE;
+  for (const letter of word) {
+    node = findChild(trie, node, trie.letters.indexOf(letter));
+    if (node === null) return null;
+  }
+  return getWordCost(trie, node);
 }
 
 /** Returns the entries for `lowercaseWord` and for its capitalized form, in that order. */
