@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { router, type Href } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -32,6 +32,8 @@ export function Preview({ runtime, initialPane }: PreviewProps): ReactElement | 
   const { width, height } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
   const { inputMethod } = runtime.services;
+  // expo-router remounts every screen when its root renders again, as it would on each resize.
+  const hostApp = useMemo(() => <HostRoot runtime={runtime} />, [runtime]);
 
   useEffect(
     () => inputMethod.setOrientation(!isWide && width > height),
@@ -49,7 +51,7 @@ export function Preview({ runtime, initialPane }: PreviewProps): ReactElement | 
   if (!areFontsLoaded) return null;
 
   const contentByPane: Record<Pane, ReactElement> = {
-    app: <HostRoot runtime={runtime} />,
+    app: hostApp,
     chat: <DemoChat runtime={runtime} />,
     notes: <DemoNotes runtime={runtime} />,
     controls: <Controls runtime={runtime} />,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import type { SourceLanguage } from '@/constants/languages';
-import { getNativeLanguageName } from '@/domain/languages/languageNames';
 import { getMissingLanguages } from '@/domain/models/languageModel';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import { useLanguageSearch } from '@/hooks/useLanguageSearch';
@@ -35,7 +34,7 @@ export function LanguageList({
   ListComponent = FlatList,
 }: LanguageListProps): ReactElement {
   const { t } = useTranslation();
-  const { getLanguageName } = useLanguageNames();
+  const { getLanguageName, getNativeName } = useLanguageNames();
   const { models } = useModels();
   const matches = useLanguageSearch(query).filter((language) => language !== excludedLanguage);
 
@@ -51,7 +50,7 @@ export function LanguageList({
 
   function getSubtitle(language: SourceLanguage): string {
     if (language === 'auto') return t('common.autoDetectHint');
-    const nativeName = getNativeLanguageName(language);
+    const nativeName = getNativeName(language);
     if (missingLanguages.includes(language)) return nativeName;
     return t('common.languageOnPhone', { nativeName });
   }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SourceLanguage } from '@/constants/languages';
-import { getLocalizedLanguageName } from '@/domain/languages/languageNames';
+import type { LanguageCode, SourceLanguage } from '@/constants/languages';
+import { getInlineNativeName, getLocalizedLanguageName } from '@/domain/languages/languageNames';
 import type { PairLanguages } from '@/domain/pairs/languagePair';
 
 import { useUiLanguage } from './useUiLanguage';
@@ -10,6 +10,8 @@ import { useUiLanguage } from './useUiLanguage';
 export interface LanguageNames {
   /** The name in the UI language. */
   getLanguageName(language: SourceLanguage): string;
+  /** The name in its own language, safe to interpolate into UI text. */
+  getNativeName(language: LanguageCode): string;
   /** "English → Spanish", with the arrow in the reading direction. */
   getPairName(languages: PairLanguages): string;
   /** "English to Spanish", for screen readers. */
@@ -30,6 +32,7 @@ export function useLanguageNames(): LanguageNames {
 
     return {
       getLanguageName,
+      getNativeName: (language) => getInlineNativeName(language, uiLanguage),
       getPairName: ({ sourceLang, targetLang }) =>
         `${getLanguageName(sourceLang)} ${arrow} ${getLanguageName(targetLang)}`,
       getPairLabel: ({ sourceLang, targetLang }) =>

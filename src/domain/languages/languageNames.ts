@@ -1,10 +1,27 @@
-import { LANGUAGE_CODES, type LanguageCode, type UiLanguage } from '@/constants/languages';
+import {
+  LANGUAGE_CODES,
+  RIGHT_TO_LEFT_LANGUAGES,
+  type LanguageCode,
+  type UiLanguage,
+} from '@/constants/languages';
 import languageNames from '@/generated/languageNames.json';
 
 import { normalizeSearchText } from '../text/searchText';
 
 export function getNativeLanguageName(languageCode: LanguageCode): string {
   return languageNames.native[languageCode];
+}
+
+/**
+ * The native name for a line of UI text. A name in the opposite direction gets the UI's direction
+ * mark on both sides, so that it neither aligns the line nor reorders the text beside it.
+ */
+export function getInlineNativeName(languageCode: LanguageCode, uiLanguage: UiLanguage): string {
+  const name = getNativeLanguageName(languageCode);
+  const isUiRightToLeft = RIGHT_TO_LEFT_LANGUAGES.includes(uiLanguage);
+  if (RIGHT_TO_LEFT_LANGUAGES.includes(languageCode) === isUiRightToLeft) return name;
+  const directionMark = isUiRightToLeft ? '\u200F' : '\u200E';
+  return directionMark + name + directionMark;
 }
 
 export function getLocalizedLanguageName(

@@ -34,11 +34,11 @@ export const PhraseButton = memo(function PhraseButton({
       className="min-h-12 flex-row items-center gap-3 px-4 py-1.5 active:bg-border"
       onPress={() => onInsertText(insertedText)}
     >
-      <View className="flex-1 items-stretch">
+      <View className="flex-1">
         {isPending ? (
           <PendingTranslation className="h-[22px]" />
         ) : (
-          <AppText variant="result" numberOfLines={2} className="self-start">
+          <AppText variant="result" numberOfLines={2} className="max-w-full self-start">
             {insertedText}
           </AppText>
         )}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { Card, CardSegment } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
-import { Notice } from '@/components/Notice';
 import { Prompt } from '@/components/Prompt';
 import { SectionTitle } from '@/components/SectionTitle';
 import { ToggleRow } from '@/components/ToggleRow';
@@ -28,8 +27,8 @@ export function ModelList({ viewModel }: { viewModel: ModelsViewModel }): ReactE
       : t(`models.section.${kind}`);
   }
 
-  const wifiToggle = !isSearching && (
-    <Card className="mt-3">
+  const wifiToggle = isSearching ? null : (
+    <Card className={hasRequestedLanguage ? 'mt-3' : 'mt-1'}>
       <ToggleRow
         title={t('models.wifiOnly')}
         subtitle={t('models.wifiOnlyDetail')}
@@ -52,19 +51,7 @@ export function ModelList({ viewModel }: { viewModel: ModelsViewModel }): ReactE
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={CONTENT_STYLE}
-      ListHeaderComponent={
-        <View>
-          {download.isOffline && (
-            <Notice
-              icon="cloud-offline-outline"
-              title={t('common.noConnection')}
-              detail={t('models.offlineDetail')}
-              className="mt-3 rounded-2xl bg-card px-4 py-2"
-            />
-          )}
-          {!hasRequestedLanguage && wifiToggle}
-        </View>
-      }
+      ListHeaderComponent={hasRequestedLanguage ? null : wifiToggle}
       ListEmptyComponent={
         <Prompt
           className="pt-10"
@@ -75,7 +62,7 @@ export function ModelList({ viewModel }: { viewModel: ModelsViewModel }): ReactE
       }
       renderSectionHeader={({ section }) => <SectionTitle>{getSectionTitle(section)}</SectionTitle>}
       // The requested language comes before the toggle, so that it is visible on a short screen.
-      renderSectionFooter={({ section }) => (section.kind === 'requested' && wifiToggle) || null}
+      renderSectionFooter={({ section }) => (section.kind === 'requested' ? wifiToggle : null)}
       renderItem={({ item: model, index, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <ModelRow

@@ -9,7 +9,6 @@ import { LanguageTile } from '@/components/LanguageTile';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
 import { BUILT_IN_LANGUAGE, type LanguageCode } from '@/constants/languages';
-import { getNativeLanguageName } from '@/domain/languages/languageNames';
 import type { LanguageModel } from '@/domain/models/languageModel';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 
@@ -80,7 +79,7 @@ function ModelAction({
 
 export const ModelRow = memo(function ModelRow(props: ModelRowProps): ReactElement {
   const { t } = useTranslation();
-  const { getLanguageName } = useLanguageNames();
+  const { getLanguageName, getNativeName } = useLanguageNames();
   const { langCode, state, sizeMB, lastError } = props.model;
 
   function describeState(): Pick<ListRowProps, 'subtitle' | 'subtitleColor'> {
@@ -90,8 +89,7 @@ export const ModelRow = memo(function ModelRow(props: ModelRowProps): ReactEleme
     if (state === 'downloaded' && props.isRequested) {
       return { subtitle: t('models.ready'), subtitleColor: 'success' };
     }
-    // The isolate keeps a right-to-left name from reordering the size beside it.
-    const nativeName = `\u2068${getNativeLanguageName(langCode)}\u2069`;
+    const nativeName = getNativeName(langCode);
     return { subtitle: t('models.nameAndSize', { nativeName, sizeMB }) };
   }
 

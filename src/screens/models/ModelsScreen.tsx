@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { LanguageSearchField } from '@/components/LanguageSearchField';
 import { MobileDataSheet } from '@/components/MobileDataSheet';
+import { Notice } from '@/components/Notice';
 import { PromptSheet } from '@/components/PromptSheet';
 import { Screen } from '@/components/Screen';
 import { Spinner } from '@/components/Spinner';
@@ -31,10 +33,17 @@ export function ModelsScreen(): ReactElement {
         />
       )}
       {status === 'ready' && (
-        <>
+        <View className="flex-1 gap-2">
           <LanguageSearchField query={viewModel.query} onChangeQuery={viewModel.setQuery} />
+          {viewModel.download.isOffline && (
+            <Notice
+              icon="cloud-offline-outline"
+              title={t('common.noConnection')}
+              detail={t('models.offlineDetail')}
+            />
+          )}
           <ModelList viewModel={viewModel} />
-        </>
+        </View>
       )}
       <MobileDataSheet download={viewModel.download} />
       {pendingDeletion && (
