@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
+import { pressButton } from '../support/keyboard';
 import {
   chooseLanguage,
   clickSheetButton,
@@ -11,7 +12,7 @@ import {
   SAMPLE_PHRASES,
   THREE_PAIRS,
 } from '../support/lists';
-import { captureScreenshot, expect, openHostApp, test } from '../support/preview';
+import { captureScreenshot, expect, openHostApp, openPreview, test } from '../support/preview';
 
 const FRENCH_PHRASES = {
   purchaseState: 'active',
@@ -152,3 +153,18 @@ test('phrases that are not translated', async ({ page }) => {
   await page.waitForFunction(() => window.sotto.services.translator.translatedTexts.length > 0);
   await captureScreenshot(page, 'phrases-pending');
 });
+
+const PANEL_SCENARIOS: Record<string, PreviewOptions> = {
+  pro: FRENCH_PHRASES,
+  free: { phrases: SAMPLE_PHRASES },
+  empty: {},
+  'model-missing': { ...FRENCH_PHRASES, downloadedLanguages: [] },
+};
+
+for (const [name, options] of Object.entries(PANEL_SCENARIOS)) {
+  test(`phrases panel: ${name}`, async ({ page }) => {
+    await openPreview(page, options);
+    await pressButton(page, 'Phrases');
+    await captureAllSizes(page, `phrases-panel-${name}`);
+  });
+}

@@ -14,7 +14,7 @@ const REVISION_KEY = '#revision';
 
 function readRevision(instance: KeyValueInstance): number {
   const revision = Number(instance.getString(REVISION_KEY));
-  return Number.isSafeInteger(revision) ? revision : 0;
+  return Number.isSafeInteger(revision) && revision > 0 ? revision : 0;
 }
 
 function writeAll(instance: KeyValueInstance, entries: readonly Entry[]): void {
