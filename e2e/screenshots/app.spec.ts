@@ -21,6 +21,7 @@ async function pressButton(page: Page, name: string | RegExp) {
 
 async function captureRoute(page: Page, name: string, route: string, options?: PreviewOptions) {
   await openHostApp(page, route, options);
+  await page.waitForLoadState('networkidle');
   await captureScreenshot(page, `app-${name}`);
 }
 
@@ -29,12 +30,14 @@ test('setup', async ({ page }) => {
   await pressButton(page, 'Enable');
   await captureScreenshot(page, 'app-setup-enabled');
   await pressButton(page, 'Switch');
-  await page.evaluate(() => {
-    window.sotto.services.translator.downloadDelayMs = 60_000;
-    window.sotto.modelManager.startDownload('es');
-  });
+  await page.evaluate(() => (window.sotto.services.translator.downloadDelayMs = 60_000));
+  await pressButton(page, 'Choose');
+  await captureScreenshot(page, 'app-setup-picker');
+  await page.getByRole('radio', { name: /^Arabic/ }).click();
   await captureScreenshot(page, 'app-setup-downloading');
   await page.evaluate(() => window.sotto.services.network.setState('offline'));
+  await captureScreenshot(page, 'app-setup-offline');
+  await page.evaluate(() => window.sotto.services.network.setState('metered'));
   await captureScreenshot(page, 'app-setup-failed');
   await page.evaluate(() => {
     window.sotto.services.translator.downloadedLanguages.add('es');
@@ -126,7 +129,7 @@ test('settings', async ({ page }) => {
   await captureScreenshot(page, 'app-keyboard-settings');
   await page.getByText('The layout follows').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'app-keyboard-settings-end');
-  await pressButton(page, /^Spanish/);
+  await pressButton(page, /^English, QWERTY/);
   await captureScreenshot(page, 'app-keyboard-layouts');
 });
 

@@ -16,8 +16,9 @@ export function HeroScreen({ footer, children }: HeroScreenProps): ReactElement 
   return (
     <LinearGradient
       colors={[colors.tint, colors.background]}
+      locations={[0, 0.48]}
       start={{ x: 0.3, y: 0 }}
-      end={{ x: 0.6, y: 0.42 }}
+      end={{ x: 0.7, y: 1 }}
       style={{ flex: 1 }}
     >
       <SafeAreaView className="flex-1">

@@ -10,8 +10,14 @@ import { Button } from './Button';
 
 const TOAST_DURATION_MS = 5000;
 
+interface ToastProviderProps {
+  /** In dp, added to the gap below the message. */
+  bottomOffset?: number;
+  children: ReactNode;
+}
+
 /** Shows one short message at a time over `children`. */
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+export function ToastProvider({ bottomOffset = 0, children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message);
@@ -33,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <View
           className="absolute inset-x-5 min-h-[52px] flex-row items-center rounded-xl bg-border pe-1 ps-4"
-          style={{ bottom: insets.bottom + 16 }}
+          style={{ bottom: insets.bottom + bottomOffset + 16 }}
         >
           <AppText className="flex-1 py-3 pe-3">{toast.message}</AppText>
           {toast.action && (

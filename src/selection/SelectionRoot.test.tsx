@@ -1,5 +1,6 @@
 import { advanceTime } from '@test/support/advanceTime';
-import { pressControl, renderSelection } from '@test/support/renderSelection';
+import { pressControl } from '@test/support/pressControl';
+import { renderSelection } from '@test/support/renderSelection';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 

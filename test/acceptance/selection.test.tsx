@@ -1,4 +1,5 @@
-import { pressControl, renderSelection } from '@test/support/renderSelection';
+import { pressControl } from '@test/support/pressControl';
+import { renderSelection } from '@test/support/renderSelection';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeRuntime } from '../../dev/scenario';

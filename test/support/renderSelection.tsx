@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { SelectionRoot } from '@/selection/SelectionRoot';
 import type { Selection } from '@/services/selectionHost/selectionHost';
@@ -12,9 +12,4 @@ export async function renderSelection(runtime: FakeRuntime, selection: Selection
   render(<SelectionRoot runtime={runtime} />);
   await advanceTime();
   return runtime.services;
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }

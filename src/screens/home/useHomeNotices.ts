@@ -47,15 +47,17 @@ function useModelNotice(activePair: LanguagePair | null): NoticeProps | null {
 
   const icon = 'cloud-download-outline';
   const { title, detail } = describeFailure({ code: 'modelMissing', languages });
-  const language = languages.find((languageCode) => models[languageCode].state !== 'downloading');
-  if (!language) return { icon, iconColor: 'link', title: t('home.notices.downloading'), detail };
+  if (languages.every((languageCode) => models[languageCode].state === 'downloading')) {
+    return { icon, iconColor: 'link', title: t('home.notices.downloading'), detail };
+  }
   return {
     icon,
     title,
     detail,
     action: {
       label: t('common.download'),
-      onPress: () => router.navigate({ pathname: '/models', params: { language } }),
+      onPress: () =>
+        router.navigate({ pathname: '/models', params: { language: languages.join(',') } }),
     },
   };
 }

@@ -11,12 +11,11 @@ import { LinkRow } from '@/components/LinkRow';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Sheet } from '@/components/Sheet';
 import { ToggleRow } from '@/components/ToggleRow';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import type { Settings } from '@/persistence/settingsSchema';
 
-import { LayoutChoices } from './LayoutChoices';
+import { LayoutSheet } from './LayoutSheet';
 import { useKeyboardSettingsViewModel } from './useKeyboardSettingsViewModel';
 
 type ToggleKey = Extract<keyof Settings, `has${string}`>;
@@ -93,11 +92,13 @@ export function KeyboardSettingsScreen(): ReactElement {
       </Card>
       <Footnote>{t('settings.keyboard.layoutHint')}</Footnote>
 
-      <Sheet isOpen={viewModel.isLayoutSheetOpen} onClose={viewModel.closeLayoutSheet}>
-        {editedLayout && (
-          <LayoutChoices selectedLayout={editedLayout} onSelectLayout={viewModel.saveLayout} />
-        )}
-      </Sheet>
+      {editedLayout && (
+        <LayoutSheet
+          selectedLayout={editedLayout}
+          onSelectLayout={viewModel.saveLayout}
+          onClose={viewModel.closeLayoutSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -18,9 +18,8 @@ interface KeyboardSettingsViewModel {
   /** The chosen layout of each listed language that has several. The user's languages come first. */
   layouts: KeyboardLayout[];
   hasHiddenLayouts: boolean;
-  /** It outlasts `isLayoutSheetOpen`, so that the sheet keeps its content while it closes. */
+  /** Not null while the layout sheet is open. */
   editedLayout: KeyboardLayout | null;
-  isLayoutSheetOpen: boolean;
   saveSettings(changes: Partial<Settings>): void;
   showAllLayouts(): void;
   openLayoutSheet(languageCode: LanguageCode): void;
@@ -35,7 +34,6 @@ export function useKeyboardSettingsViewModel(): KeyboardSettingsViewModel {
   const { models } = useModels();
   const [showsAllLayouts, setShowsAllLayouts] = useState(false);
   const [editedLanguage, setEditedLanguage] = useState<LanguageCode | null>(null);
-  const [isLayoutSheetOpen, setIsLayoutSheetOpen] = useState(false);
 
   const usedLanguages = new Set([
     ...pairs.flatMap(getPairLanguageCodes),
@@ -57,17 +55,13 @@ export function useKeyboardSettingsViewModel(): KeyboardSettingsViewModel {
     layouts: listedLanguages.map(getChosenLayout),
     hasHiddenLayouts: listedLanguages.length < languages.length,
     editedLayout: editedLanguage && getChosenLayout(editedLanguage),
-    isLayoutSheetOpen,
     saveSettings,
     showAllLayouts: () => setShowsAllLayouts(true),
-    openLayoutSheet(languageCode) {
-      setEditedLanguage(languageCode);
-      setIsLayoutSheetOpen(true);
-    },
-    closeLayoutSheet: () => setIsLayoutSheetOpen(false),
+    openLayoutSheet: setEditedLanguage,
+    closeLayoutSheet: () => setEditedLanguage(null),
     saveLayout({ languageCode, id }) {
       saveSettings({ layoutByLang: { ...settings.layoutByLang, [languageCode]: id } });
-      setIsLayoutSheetOpen(false);
+      setEditedLanguage(null);
     },
   };
 }

@@ -8,9 +8,7 @@ import { CREDIT_SECTION_IDS, type Credit, type CreditSections } from './credit';
 
 interface LicensesViewModel {
   sections: { title: string; credits: Credit[] }[];
-  /** It outlasts `isSheetOpen`, so that the sheet keeps its content while it closes. */
   selectedCredit: Credit | null;
-  isSheetOpen: boolean;
   openCredit(credit: Credit): void;
   closeSheet(): void;
   openWebsite(credit: Credit): void;
@@ -21,7 +19,6 @@ export function useLicensesViewModel(): LicensesViewModel {
   const { device } = useServices();
   const showToast = useShowToast();
   const [selectedCredit, setSelectedCredit] = useState<Credit | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const creditSections: CreditSections = require('@/generated/licenses.json');
 
   return {
@@ -30,13 +27,10 @@ export function useLicensesViewModel(): LicensesViewModel {
       credits: creditSections[id],
     })),
     selectedCredit,
-    isSheetOpen,
-    openCredit(credit) {
-      setSelectedCredit(credit);
-      setIsSheetOpen(true);
-    },
-    closeSheet: () => setIsSheetOpen(false),
+    openCredit: setSelectedCredit,
+    closeSheet: () => setSelectedCredit(null),
     openWebsite({ url }) {
+      setSelectedCredit(null);
       device.openUrl(url).catch(() => showToast({ message: t('settings.licenses.openFailed') }));
     },
   };

@@ -6,6 +6,8 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 
+export const BOTTOM_BAR_MIN_HEIGHT = 60;
+
 const TABS = [
   { routeName: 'index', icon: 'home', labelKey: 'home.tab' },
   { routeName: 'settings', icon: 'settings', labelKey: 'settings.title' },
@@ -29,7 +31,8 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
-            className="min-h-[60px] flex-1 items-center justify-center gap-0.5 py-1.5 active:bg-card"
+            style={{ minHeight: BOTTOM_BAR_MIN_HEIGHT }}
+            className="flex-1 items-center justify-center gap-0.5 py-1.5 active:bg-card"
             onPress={() => navigation.navigate(routeName)}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />

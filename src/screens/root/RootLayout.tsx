@@ -10,6 +10,7 @@ import { ToastProvider } from '@/components/ToastProvider';
 import { ThemeProvider } from '@/contexts/theme';
 import { colors } from '@/styles/colors';
 
+import { BOTTOM_BAR_MIN_HEIGHT } from './BottomBar';
 import { useStatusRefresh } from './useStatusRefresh';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.background } };
@@ -29,7 +30,7 @@ export function RootLayout(): ReactElement {
       <ThemeProvider className="flex-1 bg-background">
         <StatusBar style="light" />
         <CrashBoundary>
-          <ToastProvider>
+          <ToastProvider bottomOffset={BOTTOM_BAR_MIN_HEIGHT}>
             <BottomSheetModalProvider>
               <Stack screenOptions={SCREEN_OPTIONS} />
             </BottomSheetModalProvider>

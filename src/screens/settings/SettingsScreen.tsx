@@ -14,7 +14,7 @@ import { useSettingsViewModel } from './useSettingsViewModel';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { setupSteps, isPro, appVersion } = useSettingsViewModel();
+  const { checklist, isPro, appVersion } = useSettingsViewModel();
 
   return (
     <TabScreen title={t('settings.title')}>
@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactElement {
       </Card>
 
       <SectionTitle>{t('settings.sections.setup')}</SectionTitle>
-      <SetupChecklist steps={setupSteps} />
+      <SetupChecklist {...checklist} />
 
       <SectionTitle>{t('settings.sections.about')}</SectionTitle>
       <Card>

@@ -1,17 +1,17 @@
 import { useServices } from '@/contexts/runtime';
 import { useProLimits } from '@/hooks/useProLimits';
 
-import { useSetupSteps, type SetupStep } from '../setup/useSetupSteps';
+import { useSetupChecklist, type SetupChecklistState } from '../setup/useSetupChecklist';
 
 interface SettingsViewModel {
-  setupSteps: SetupStep[];
+  checklist: SetupChecklistState;
   isPro: boolean;
   appVersion: string;
 }
 
 export function useSettingsViewModel(): SettingsViewModel {
   return {
-    setupSteps: useSetupSteps(),
+    checklist: useSetupChecklist(),
     isPro: useProLimits().isPro,
     appVersion: useServices().device.appVersion,
   };

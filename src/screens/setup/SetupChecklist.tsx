@@ -5,9 +5,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { MobileDataSheet } from '@/components/MobileDataSheet';
 import { Spinner } from '@/components/Spinner';
 
-import type { SetupStep } from './useSetupSteps';
+import { LanguagePickerSheet } from '../pairs/LanguagePickerSheet';
+import type { SetupChecklistState, SetupStep } from './useSetupChecklist';
 
 interface SetupStepRowProps {
   step: SetupStep;
@@ -52,13 +54,37 @@ function SetupStepRow({ step, stepNumber, isNext }: SetupStepRowProps): ReactEle
   );
 }
 
-export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactElement {
+export function SetupChecklist({
+  steps,
+  download,
+  isPickerOpen,
+  closePicker,
+  downloadLanguage,
+}: SetupChecklistState): ReactElement {
+  const { t } = useTranslation();
   const nextStep = steps.find((step) => step.state !== 'done');
   return (
-    <Card>
-      {steps.map((step, index) => (
-        <SetupStepRow key={step.id} step={step} stepNumber={index + 1} isNext={step === nextStep} />
-      ))}
-    </Card>
+    <>
+      <Card>
+        {steps.map((step, index) => (
+          <SetupStepRow
+            key={step.id}
+            step={step}
+            stepNumber={index + 1}
+            isNext={step === nextStep}
+          />
+        ))}
+      </Card>
+      {isPickerOpen && (
+        <LanguagePickerSheet
+          title={t('setup.download.pickerTitle')}
+          selectedLanguage={null}
+          includesAutoDetect={false}
+          onSelectLanguage={downloadLanguage}
+          onClose={closePicker}
+        />
+      )}
+      <MobileDataSheet download={download} />
+    </>
   );
 }

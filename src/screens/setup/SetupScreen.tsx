@@ -14,7 +14,7 @@ import { useSetupViewModel } from './useSetupViewModel';
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { steps, isComplete, finishSetup } = useSetupViewModel();
+  const { checklist, isComplete, finishSetup } = useSetupViewModel();
 
   return (
     <HeroScreen
@@ -36,7 +36,7 @@ export function SetupScreen(): ReactElement {
           {t('setup.subtitle')}
         </AppText>
       </View>
-      <SetupChecklist steps={steps} />
+      <SetupChecklist {...checklist} />
       <Footnote>{t('setup.systemWarning')}</Footnote>
     </HeroScreen>
   );

@@ -2,21 +2,21 @@ import { router } from 'expo-router';
 
 import { useRuntime } from '@/contexts/runtime';
 
-import { useSetupSteps, type SetupStep } from './useSetupSteps';
+import { useSetupChecklist, type SetupChecklistState } from './useSetupChecklist';
 
 interface SetupViewModel {
-  steps: SetupStep[];
+  checklist: SetupChecklistState;
   isComplete: boolean;
   finishSetup(): void;
 }
 
 export function useSetupViewModel(): SetupViewModel {
   const { settings } = useRuntime().stores;
-  const steps = useSetupSteps();
+  const checklist = useSetupChecklist();
 
   return {
-    steps,
-    isComplete: steps.every((step) => step.state === 'done'),
+    checklist,
+    isComplete: checklist.steps.every((step) => step.state === 'done'),
     finishSetup() {
       // A full disk must not keep the user out of the app.
       settings.applyChanges({ onboardingDone: true });

@@ -4,6 +4,8 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { SheetHeader } from '@/components/SheetHeader';
 import type { KeyboardLayout } from '@/domain/layouts/keyboardLayout';
 import { getLayoutOptions, getLetterRows } from '@/domain/layouts/layoutRegistry';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
@@ -31,46 +33,51 @@ function LayoutPreview({ layout }: { layout: KeyboardLayout }): ReactElement {
   );
 }
 
-interface LayoutChoicesProps {
+interface LayoutSheetProps {
   selectedLayout: KeyboardLayout;
   onSelectLayout(layout: KeyboardLayout): void;
+  onClose(): void;
 }
 
 /** Every layout of the language of `selectedLayout`, each with its letter keys. */
-export function LayoutChoices({
+export function LayoutSheet({
   selectedLayout,
   onSelectLayout,
-}: LayoutChoicesProps): ReactElement {
+  onClose,
+}: LayoutSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getLanguageName } = useLanguageNames();
   const { languageCode } = selectedLayout;
 
   return (
-    <View className="w-full max-w-[420px] gap-3 self-center">
-      <AppText role="heading" variant="heading">
-        {t('settings.keyboard.layoutTitle', { language: getLanguageName(languageCode) })}
-      </AppText>
-      {getLayoutOptions(languageCode).map((layout) => {
-        const isSelected = layout === selectedLayout;
-        return (
-          <Pressable
-            key={layout.id}
-            role="radio"
-            aria-label={layout.name}
-            aria-checked={isSelected}
-            className={`gap-2 rounded-2xl border-2 bg-card p-3 active:opacity-70 ${isSelected ? 'border-accent' : 'border-card'}`}
-            onPress={() => onSelectLayout(layout)}
-          >
-            <View className="flex-row items-center justify-between px-0.5">
-              <AppText variant="strong" className="shrink">
-                {layout.name}
-              </AppText>
-              {isSelected && <Icon name="checkmark-circle" size={19} color="accent" />}
-            </View>
-            <LayoutPreview layout={layout} />
-          </Pressable>
-        );
-      })}
-    </View>
+    <Sheet isOpen onClose={onClose}>
+      <SheetHeader
+        title={t('settings.keyboard.layoutTitle', { language: getLanguageName(languageCode) })}
+        onClose={onClose}
+      />
+      <View role="radiogroup" className="gap-3">
+        {getLayoutOptions(languageCode).map((layout) => {
+          const isSelected = layout === selectedLayout;
+          return (
+            <Pressable
+              key={layout.id}
+              role="radio"
+              aria-label={layout.name}
+              aria-checked={isSelected}
+              className={`gap-2 rounded-2xl border-2 bg-card p-3 active:opacity-70 ${isSelected ? 'border-accent' : 'border-card'}`}
+              onPress={() => onSelectLayout(layout)}
+            >
+              <View className="flex-row items-center justify-between px-0.5">
+                <AppText variant="strong" className="shrink">
+                  {layout.name}
+                </AppText>
+                {isSelected && <Icon name="checkmark-circle" size={19} color="accent" />}
+              </View>
+              <LayoutPreview layout={layout} />
+            </Pressable>
+          );
+        })}
+      </View>
+    </Sheet>
   );
 }
