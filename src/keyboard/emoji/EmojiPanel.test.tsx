@@ -19,7 +19,7 @@ async function renderPanel() {
     <EmojiPanel onPickEmoji={onPickEmoji} onOpenSearch={onOpenSearch} footer={null} />,
   );
   fireEvent(screen.getByTestId('emoji-panel'), 'layout', {
-    nativeEvent: { layout: { width: 352, height: 190 } },
+    nativeEvent: { layout: { width: 360, height: 240 } },
   });
   // Icons load their font after they mount.
   await act(async () => undefined);

@@ -4,12 +4,13 @@ import { FlatList, View } from 'react-native';
 import { EmojiRow } from './EmojiRow';
 import { EmojiTabBar } from './EmojiTabBar';
 import { SkinTonePopup } from './SkinTonePopup';
-import { useEmojiPanelViewModel } from './useEmojiPanelViewModel';
+import { PANEL_PADDING, useEmojiPanelViewModel } from './useEmojiPanelViewModel';
 
 /** The number of rows that fill the tallest panel. */
 const INITIAL_ROW_COUNT = 6;
 /** In viewport heights. The viewport is low, so a fling needs several ready. */
 const RENDER_WINDOW_SIZE = 9;
+const COMPACT_TAB_BAR_SHARE = 0.62;
 
 interface EmojiPanelProps {
   onPickEmoji(emoji: string): void;
@@ -19,20 +20,24 @@ interface EmojiPanelProps {
 }
 
 export function EmojiPanel({ onPickEmoji, onOpenSearch, footer }: EmojiPanelProps): ReactElement {
-  const { listRef, rows, picker, width, skinToneTarget, ...viewModel } =
+  const { listRef, rows, picker, width, isCompact, skinToneTarget, ...viewModel } =
     useEmojiPanelViewModel(onPickEmoji);
+  const tabBar = rows.length > 0 && (
+    <EmojiTabBar
+      width={isCompact ? width * COMPACT_TAB_BAR_SHARE : width}
+      sections={viewModel.sections}
+      selectedSectionId={viewModel.selectedSectionId}
+      onSelectSection={viewModel.selectSection}
+      onOpenSearch={onOpenSearch}
+    />
+  );
+
   return (
-    <View className="flex-1">
-      <View testID="emoji-panel" className="mx-1 flex-1" onLayout={viewModel.handleLayout}>
-        {rows.length > 0 && (
-          <View className="flex-1" aria-hidden={skinToneTarget !== null}>
-            <EmojiTabBar
-              width={width}
-              sections={viewModel.sections}
-              selectedSectionId={viewModel.selectedSectionId}
-              onSelectSection={viewModel.selectSection}
-              onOpenSearch={onOpenSearch}
-            />
+    <View testID="emoji-panel" className="flex-1" onLayout={viewModel.handleLayout}>
+      <View className="flex-1" aria-hidden={skinToneTarget !== null}>
+        <View className="flex-1" style={{ paddingHorizontal: PANEL_PADDING }}>
+          {!isCompact && tabBar}
+          {rows.length > 0 && (
             <FlatList
               ref={listRef}
               testID="emoji-grid"
@@ -58,19 +63,22 @@ export function EmojiPanel({ onPickEmoji, onOpenSearch, footer }: EmojiPanelProp
               scrollEventThrottle={16}
               onScroll={viewModel.handleScroll}
             />
-          </View>
-        )}
-        {skinToneTarget && (
-          <SkinTonePopup
-            target={skinToneTarget}
-            panelWidth={width}
-            picker={picker}
-            onPick={viewModel.pickSkinTone}
-            onClose={viewModel.closeSkinTones}
-          />
-        )}
+          )}
+        </View>
+        <View className="flex-row items-center">
+          {isCompact && <View style={{ paddingStart: PANEL_PADDING }}>{tabBar}</View>}
+          <View className="flex-1">{footer}</View>
+        </View>
       </View>
-      {footer}
+      {skinToneTarget && (
+        <SkinTonePopup
+          target={skinToneTarget}
+          panelWidth={width + 2 * PANEL_PADDING}
+          picker={picker}
+          onPick={viewModel.pickSkinTone}
+          onClose={viewModel.closeSkinTones}
+        />
+      )}
     </View>
   );
 }

@@ -27,13 +27,7 @@ export const EmojiRow = memo(function EmojiRow({
   if (row.choices.length === 0) {
     return (
       <View className="flex-row items-end px-2 pb-0.5" style={{ height: row.height }}>
-        <AppText
-          role="heading"
-          variant="label"
-          color="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant="label" color="muted" numberOfLines={1}>
           {t(`emoji.sections.${row.sectionId}`)}
         </AppText>
       </View>

@@ -41,12 +41,7 @@ export function EmojiSearchResults({
   return (
     <View className="h-11 min-h-9 shrink justify-center px-1">
       {choices.length === 0 ? (
-        <AppText
-          variant="secondary"
-          className="px-2 text-center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-        >
+        <AppText variant="secondary" className="px-2 text-center" numberOfLines={2}>
           {emptyMessage}
         </AppText>
       ) : (

@@ -42,7 +42,7 @@ export function EmojiTabBar({
   const { t } = useTranslation();
   const hasSearchLabel = width >= LABELED_SEARCH_WIDTH + sections.length * MIN_TAB_WIDTH;
   return (
-    <View className="flex-row" style={{ height: TAB_BAR_HEIGHT }}>
+    <View className="flex-row" style={{ width, height: TAB_BAR_HEIGHT }}>
       <Pressable
         role="button"
         aria-label={t('emoji.searchLabel')}

@@ -7,7 +7,6 @@ import type { EmojiChoice } from '@/domain/emoji/emojiHistory';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { EmojiCell } from './EmojiCell';
-import { TAB_BAR_HEIGHT } from './EmojiTabBar';
 import type { SkinToneTarget } from './useEmojiPanelViewModel';
 import type { EmojiPicker } from './useEmojiPicker';
 
@@ -37,7 +36,7 @@ export function SkinTonePopup({
   const popupWidth = choices.length * EMOJI_CELL_SIZE + 2 * POPUP_PADDING;
   const position = {
     start: Math.max(0, Math.min(target.centerOffset - popupWidth / 2, panelWidth - popupWidth)),
-    top: Math.max(0, TAB_BAR_HEIGHT + target.topOffset - POPUP_HEIGHT),
+    top: Math.max(0, target.topOffset - POPUP_HEIGHT),
   };
   return (
     <>

@@ -23,9 +23,14 @@ import {
   type EmojiChoice,
 } from '@/domain/emoji/emojiHistory';
 
+import { TAB_BAR_HEIGHT } from './EmojiTabBar';
 import { useEmojiPicker, type EmojiPicker } from './useEmojiPicker';
 
-/** The long-pressed cell. Its position is relative to the visible part of the grid. */
+export const PANEL_PADDING = 4;
+const MAX_COMPACT_HEIGHT = 200;
+const MIN_COMPACT_WIDTH = 540;
+
+/** The long-pressed cell. Its position is relative to the panel. */
 export interface SkinToneTarget {
   choice: EmojiChoice;
   centerOffset: number;
@@ -35,8 +40,10 @@ export interface SkinToneTarget {
 interface EmojiPanelViewModel extends EmojiGridLayout {
   picker: EmojiPicker;
   listRef: RefObject<FlatList<EmojiGridRow> | null>;
-  /** 0 until the first layout. */
+  /** The width of the grid, which is 0 until the first layout. */
   width: number;
+  /** In a low and wide panel, the tabs share the footer's row. */
+  isCompact: boolean;
   cellWidth: number;
   selectedSectionId: EmojiSectionId | undefined;
   skinToneTarget: SkinToneTarget | null;
@@ -52,13 +59,16 @@ export function useEmojiPanelViewModel(onPickEmoji: (emoji: string) => void): Em
   const picker = useEmojiPicker(onPickEmoji);
   const listRef = useRef<FlatList<EmojiGridRow>>(null);
   const scrollOffsetRef = useRef(0);
-  const [width, setWidth] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const [scrolledSectionId, setScrolledSectionId] = useState<EmojiSectionId>();
   const [skinToneTarget, setSkinToneTarget] = useState<SkinToneTarget | null>(null);
   // Read once for each opening, so that a pick does not move the grid under the finger.
   const [recentChoices] = useState(() => emojiHistoryStore.getState().recentChoices);
   const preferredVariants = useStore(emojiHistoryStore, (history) => history.preferredVariants);
 
+  const width = Math.max(0, size.width - 2 * PANEL_PADDING);
+  const isCompact = size.height <= MAX_COMPACT_HEIGHT && width >= MIN_COMPACT_WIDTH;
+  const gridTop = isCompact ? 0 : TAB_BAR_HEIGHT;
   const columnCount = Math.floor(width / EMOJI_CELL_SIZE);
   const cellWidth = width / Math.max(1, columnCount);
   const { rows, sections } = useMemo((): EmojiGridLayout => {
@@ -71,10 +81,10 @@ export function useEmojiPanelViewModel(onPickEmoji: (emoji: string) => void): Em
     (choice: EmojiChoice, row: EmojiGridRow) =>
       setSkinToneTarget({
         choice,
-        centerOffset: (row.choices.indexOf(choice) + 0.5) * cellWidth,
-        topOffset: row.offset - scrollOffsetRef.current,
+        centerOffset: PANEL_PADDING + (row.choices.indexOf(choice) + 0.5) * cellWidth,
+        topOffset: gridTop + row.offset - scrollOffsetRef.current,
       }),
-    [cellWidth],
+    [cellWidth, gridTop],
   );
 
   return {
@@ -83,11 +93,12 @@ export function useEmojiPanelViewModel(onPickEmoji: (emoji: string) => void): Em
     rows,
     sections,
     width,
+    isCompact,
     cellWidth,
     selectedSectionId: scrolledSectionId ?? sections[0]?.id,
     skinToneTarget,
     openSkinTones,
-    handleLayout: (event) => setWidth(event.nativeEvent.layout.width),
+    handleLayout: (event) => setSize(event.nativeEvent.layout),
     handleScroll: (event) => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       setScrolledSectionId(getSectionIdAt(sections, scrollOffsetRef.current));
