@@ -29,7 +29,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1 py-2">
+      <View className="flex-1 items-start py-2">
         <AppText variant="strong" color={titleColor}>
           {title}
         </AppText>

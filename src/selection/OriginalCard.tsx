@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import type { LanguageCode } from '@/constants/languages';
+import { DirectionalText } from '@/components/DirectionalText';
 import { exceedsLength } from '@/domain/text/graphemes';
-
-import { MessageText } from './MessageText';
 
 const COLLAPSED_LINE_COUNT = 3;
 /** More than `COLLAPSED_LINE_COUNT` lines hold on a phone in portrait. */
@@ -14,11 +12,10 @@ const MAX_UNCOLLAPSED_LENGTH = 160;
 
 interface OriginalCardProps {
   text: string;
-  language: LanguageCode | undefined;
 }
 
 /** A long original starts collapsed, so that the translation is visible without scrolling. */
-export function OriginalCard({ text, language }: OriginalCardProps): ReactElement {
+export function OriginalCard({ text }: OriginalCardProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const trimmedText = text.trim();
@@ -28,14 +25,13 @@ export function OriginalCard({ text, language }: OriginalCardProps): ReactElemen
 
   return (
     <View className="rounded-2xl bg-card px-4 py-3">
-      <MessageText
+      <DirectionalText
         variant="message"
         color="muted"
-        language={language}
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {trimmedText}
-      </MessageText>
+      </DirectionalText>
       {isCollapsible && (
         <Button
           variant="text"

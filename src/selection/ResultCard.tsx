@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { DirectionalText } from '@/components/DirectionalText';
 import { Icon } from '@/components/Icon';
 import { exceedsLength } from '@/domain/text/graphemes';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
-
-import { MessageText } from './MessageText';
 
 /** A longer result reads better at body size. */
 const MAX_LARGE_RESULT_LENGTH = 140;
@@ -31,13 +30,12 @@ export function ResultCard({ outcome }: { outcome: TranslationOutcome }): ReactE
           </AppText>
         </View>
       ))}
-      <MessageText
+      <DirectionalText
         selectable
         variant={exceedsLength(text, MAX_LARGE_RESULT_LENGTH) ? 'message' : 'largeResult'}
-        language={outcome.targetLang}
       >
         {text}
-      </MessageText>
+      </DirectionalText>
       <View className="flex-row items-center gap-1.5">
         <Icon name="shield-checkmark-outline" size={13} color="link" />
         <AppText variant="caption" color="link" className="flex-1">

@@ -23,7 +23,7 @@ export function TranslationView({ viewModel }: { viewModel: SelectionViewModel }
       <LanguageBar viewModel={viewModel} />
       <ScrollView>
         <View className="gap-3">
-          <OriginalCard text={selection.text} language={viewModel.textLanguage} />
+          <OriginalCard text={selection.text} />
           {outcome && <ResultCard outcome={outcome} />}
           {failure && <FailureNotice failure={failure} viewModel={viewModel} />}
           {!outcome && !failure && <PendingCard title={t('selection.translating')} />}

@@ -1,9 +1,9 @@
 import type { Composer } from '../composers/composer';
 import { getLastGrapheme } from '../text/graphemes';
 
+const WORD_START_PATTERN = /^\p{L}[\p{L}\p{M}]*$/u;
 /** U+200C is the half space inside Persian words. */
-const WORD_KEY_PATTERN = /^[\p{L}\p{M}\u200c]+$/u;
-const APOSTROPHE_PATTERN = /^['’]$/;
+const WORD_CONTINUATION_PATTERN = /^[\p{L}\p{M}\u200c'’]+$/u;
 /** A word after anything else is part of a link, an address, a mention, a hashtag or a number. */
 const PLAIN_WORD_PATTERN = /^[("“«„¿¡*]*(\p{L}[\p{L}\p{M}\u200c'’]*)$/u;
 /** An ellipsis continues the sentence. */
@@ -14,7 +14,7 @@ const WORD_AND_SPACE_PATTERN = /[\p{L}\p{M}\p{N})"”»'’%] $/u;
 /** Composes an ordinary word, so that a suggestion can replace it. */
 export const wordComposer: Composer = {
   acceptsKey: (input, key) =>
-    WORD_KEY_PATTERN.test(key) || (input !== '' && APOSTROPHE_PATTERN.test(key)),
+    (input === '' ? WORD_START_PATTERN : WORD_CONTINUATION_PATTERN).test(key),
   getComposingText: (input) => input,
   getCommitText: (input) => input,
   deleteLastKey: (input) => input.slice(0, -getLastGrapheme(input).length),

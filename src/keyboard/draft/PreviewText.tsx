@@ -6,35 +6,47 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { DirectionalText } from '@/components/DirectionalText';
 import { Icon } from '@/components/Icon';
+import { getTextDirection } from '@/domain/text/textDirection';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 
 import { useKeyboardState, useSession } from '../session/sessionContext';
 import type { ResultViewModel } from './useResultViewModel';
 import { WarningLine } from './WarningLine';
 
-/** Three lines of the translation, and one of the back-translation. */
-const MAX_HEIGHT = 3 * 22 + 18;
-const LANDSCAPE_MAX_HEIGHT = 24;
+const RESULT_LINE_HEIGHT = 22;
+const SECONDARY_LINE_HEIGHT = 18;
 
-function BackTranslation({ translatedText }: { translatedText: string }): ReactElement | null {
+interface BackTranslationProps {
+  translatedText: string;
+  maxLineCount: number;
+}
+
+function BackTranslation({
+  translatedText,
+  maxLineCount,
+}: BackTranslationProps): ReactElement | null {
   const { t } = useTranslation();
   const state = useStore(useSession().backTranslationTask.store);
   if (state.status !== 'success' || state.request.text !== translatedText) return null;
 
   const { text } = state.outcome;
   return (
-    <View
-      accessible
-      testID="back-translation"
-      aria-label={t('keyboard.box.backTranslation', { text })}
-      className="flex-row gap-1"
-    >
+    <View className="shrink flex-row gap-1" style={{ direction: getTextDirection(text) }}>
       <View className="pt-0.5">
         <Icon name="return-up-back" size={13} color="muted" />
       </View>
-      <View className="shrink">
-        <DirectionalText variant="secondary">{text}</DirectionalText>
-      </View>
+      <ScrollView
+        style={{ maxHeight: maxLineCount * SECONDARY_LINE_HEIGHT }}
+        keyboardShouldPersistTaps="always"
+      >
+        <AppText
+          testID="back-translation"
+          variant="secondary"
+          aria-label={t('keyboard.box.backTranslation', { text })}
+        >
+          {text}
+        </AppText>
+      </ScrollView>
     </View>
   );
 }
@@ -47,9 +59,9 @@ export function PreviewText({
 }: ResultViewModel & { outcome: TranslationOutcome }): ReactElement {
   const { isLandscape } = useKeyboardState().input;
   return (
-    <View className="flex-1 py-[3px]">
+    <View className={`flex-1 ${isLandscape ? '' : 'py-[3px]'}`}>
       <ScrollView
-        style={{ maxHeight: isLandscape ? LANDSCAPE_MAX_HEIGHT : MAX_HEIGHT }}
+        style={{ maxHeight: RESULT_LINE_HEIGHT * (isLandscape ? 1 : 3) }}
         keyboardShouldPersistTaps="always"
       >
         <DirectionalText
@@ -59,12 +71,17 @@ export function PreviewText({
         >
           {outcome.text}
         </DirectionalText>
-        {warning === null && <BackTranslation translatedText={outcome.text} />}
       </ScrollView>
-      {warning !== null && <WarningLine warning={warning} />}
-      <AppText variant="caption" numberOfLines={1}>
-        {attribution}
-      </AppText>
+      <View className={isLandscape ? 'h-[18px] flex-row items-center gap-2 overflow-hidden' : ''}>
+        {warning === null ? (
+          <BackTranslation translatedText={outcome.text} maxLineCount={isLandscape ? 1 : 2} />
+        ) : (
+          <WarningLine warning={warning} />
+        )}
+        <AppText variant="caption" numberOfLines={1}>
+          {attribution}
+        </AppText>
+      </View>
     </View>
   );
 }

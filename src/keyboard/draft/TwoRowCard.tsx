@@ -21,7 +21,9 @@ export function TwoRowCard({ boxRow, previewRow }: TwoRowCardProps): ReactElemen
     >
       <View className={`min-h-11 ${rowClasses}`}>{boxRow}</View>
       <View className={`bg-border ${isLandscape ? 'my-2 w-px' : 'mx-3 h-px'}`} />
-      <View className={`grow gap-2 pe-2 ${rowClasses}`}>{previewRow}</View>
+      <View className={`gap-2 pe-2 ${isLandscape ? '' : 'min-h-[61px]'} ${rowClasses}`}>
+        {previewRow}
+      </View>
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function PairMenu(): ReactElement {
     <View className={`flex-1 gap-1.5 px-1.5 pb-1.5 ${isLandscape ? 'flex-row items-start' : ''}`}>
       {rows.length > 0 && (
         <FlatList
-          className={isLandscape ? 'flex-1 self-stretch' : 'grow-0'}
+          style={isLandscape ? { flex: 1, alignSelf: 'stretch' } : { flexGrow: 0 }}
           data={rows}
           keyExtractor={(row) => row.id}
           keyboardShouldPersistTaps="always"
