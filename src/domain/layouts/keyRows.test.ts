@@ -166,6 +166,7 @@ describe('rows', () => {
     ['en', { fieldType: 'email' }, 'symbols @ globe space . action'],
     ['zh', { fieldType: 'url' }, 'symbols / globe space . action'],
     ['zh', {}, 'symbols ， globe space 。 action'],
+    ['zh', { page: 'symbols' }, 'letters ， globe space . action'],
     ['ru', { hasLatinKey: true }, 'symbols latin , globe space . action'],
     ['en', { fieldType: 'phone' }, 'globe * 0 # action'],
     ['en', { fieldType: 'numberPassword' }, 'globe 0 backspace action'],

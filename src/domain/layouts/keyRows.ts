@@ -80,7 +80,11 @@ function createModifierRow(keys: TextKey[], keyWidth: number, page: KeyPage): Si
 
 /** Returns the keys to the left and to the right of the space bar. */
 function createPunctuationKeys({ layout, fieldType, page }: KeyRowOptions): [TextKey, TextKey] {
-  if (page !== 'letters' || (fieldType !== 'email' && fieldType !== 'url')) {
+  if (page !== 'letters') {
+    // Beside the digits, the period is a decimal point in every script.
+    return [createSymbolKey(layout, ','), createSymbolKey({ ...layout, fullStop: '.' }, '.')];
+  }
+  if (fieldType !== 'email' && fieldType !== 'url') {
     return [createSymbolKey(layout, ','), createSymbolKey(layout, '.')];
   }
   return [

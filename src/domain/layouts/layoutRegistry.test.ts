@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES } from '@/constants/languages';
 
 import { splitKeyList } from './keyboardLayout';
-import { getLayout, getLayoutOptions, getLetterRows, getScriptLabel } from './layoutRegistry';
+import { getLayout, getLayoutOptions, getLetterRows } from './layoutRegistry';
 
 const layouts = LANGUAGE_CODES.flatMap((languageCode) => getLayoutOptions(languageCode));
 
@@ -24,8 +24,8 @@ test('returns the default layout for an unknown id', () => {
   expect(getLayout('fr', 'removed')).toBe(getLayout('fr'));
 });
 
-test('returns the script label', () => {
-  expect(['en', 'ru', 'ko'].map((code) => getScriptLabel(getLayout(code)))).toEqual([
+test('gives each script its label', () => {
+  expect(['en', 'ru', 'ko'].map((code) => getLayout(code).scriptLabel)).toEqual([
     'ABC',
     'АБВ',
     '한',

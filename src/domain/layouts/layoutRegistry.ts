@@ -65,8 +65,3 @@ export function getLayout(languageCode: LanguageCode, layoutId?: string): Keyboa
 export function getLetterRows(layout: KeyboardLayout): string[][] {
   return layout.rows.map((row) => splitKeyList(row));
 }
-
-/** Returns the label of a key that leads to `layout`, such as "АБВ". */
-export function getScriptLabel(layout: KeyboardLayout): string {
-  return layout.scriptLabel;
-}

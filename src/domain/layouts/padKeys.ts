@@ -69,6 +69,10 @@ function createPadKey(layout: KeyboardLayout, pad: Pad, token: string): KeyConte
   };
 }
 
+export function hasDigitPad(fieldType: FieldType): boolean {
+  return fieldType in PADS;
+}
+
 /** Returns null if `fieldType` takes letters. */
 export function createPadRows(layout: KeyboardLayout, fieldType: FieldType): SizedKey[][] | null {
   const pad = PADS[fieldType];

@@ -24,6 +24,8 @@ interface ScreenReaderAction {
   keyAction: KeyAction;
 }
 
+/** In dp. */
+const HORIZONTAL_GAP = 4.5;
 /** The share of the row's height that is the gap above a key, and again below it. */
 const VERTICAL_GAP_RATIO = 0.078;
 
@@ -54,7 +56,6 @@ export const GridKey = memo(function GridKey({
 }: GridKeyProps): ReactElement {
   const { t } = useTranslation();
   const isPressed = useStore(tracker.feedback, ({ pressedKey }) => pressedKey === gridKey);
-  const keyId = getKeyId(gridKey);
   const actions = getScreenReaderActions(gridKey, t);
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
@@ -64,7 +65,7 @@ export const GridKey = memo(function GridKey({
 
   return (
     <View
-      testID={`key-${keyId}`}
+      testID={`key-${getKeyId(gridKey)}`}
       accessible
       role="button"
       aria-label={accessibilityLabel}
@@ -76,14 +77,13 @@ export const GridKey = memo(function GridKey({
         width: `${gridKey.width * 100}%`,
         top: gridKey.rowIndex * rowHeight,
         height: rowHeight,
-        paddingHorizontal: 2.25,
+        paddingHorizontal: HORIZONTAL_GAP / 2,
         paddingVertical: rowHeight * VERTICAL_GAP_RATIO,
       }}
     >
       <KeyFace
         {...faceProps}
         isPressed={isPressed}
-        isSpaceBar={keyId === 'space'}
         hint={gridKey.type === 'text' ? gridKey.hint : undefined}
       />
     </View>

@@ -68,7 +68,7 @@ export function KeyFace({
       {hint !== undefined && (
         <Text
           allowFontScaling={false}
-          className="absolute right-[3px] top-px select-none text-[9px] text-muted"
+          className="absolute right-1 top-0.5 select-none text-[9px] text-muted"
         >
           {hint}
         </Text>

@@ -7,11 +7,12 @@ import type { Key } from '@/domain/layouts/key';
 import type { KeyAction, KeyPage, ShiftState } from '@/domain/layouts/keyAction';
 import type { KeyboardLayout } from '@/domain/layouts/keyboardLayout';
 import { createPageCache } from '@/domain/layouts/keyRows';
-import type { FieldType } from '@/domain/typing/field';
+import { hasDigitPad } from '@/domain/layouts/padKeys';
+import { isSensitiveField, type FieldType } from '@/domain/typing/field';
 
 import { GridKey } from './GridKey';
 import { getKeyAppearance } from './keyAppearance';
-import { getLabelFontSize } from './labelSize';
+import { getLabelFontSize, getMinLetterWidth } from './labelSize';
 import { PressOverlay } from './PressOverlay';
 import { useGridResponder } from './useGridResponder';
 import { useTouchTracker } from './useTouchTracker';
@@ -58,14 +59,17 @@ export const KeyGrid = memo(function KeyGrid(props: KeyGridProps): ReactElement 
 
   const rows = getKeyRows(page);
   const rowHeight = height / rows.length;
+  const keys = rows.flat();
+  const keyWidth = width * getMinLetterWidth(keys);
+  const isPad = hasDigitPad(fieldType);
   const { labelScale, scriptLabel } = layout;
 
   const renderKey = (key: Key, index: number): ReactElement => {
-    const appearance = getKeyAppearance(key, { ...props, scriptLabel }, t);
+    const appearance = getKeyAppearance(key, { ...props, scriptLabel, isPad }, t);
     const { label = '' } = appearance;
     const fontSize =
       key.type === 'text'
-        ? getLabelFontSize({ label, keyWidth: key.width * width, rowHeight, labelScale })
+        ? getLabelFontSize({ label, keyWidth, rowHeight, labelScale })
         : undefined;
     return (
       <GridKey
@@ -81,14 +85,15 @@ export const KeyGrid = memo(function KeyGrid(props: KeyGridProps): ReactElement 
 
   return (
     <View testID="key-grid" style={{ height, direction: 'ltr', zIndex: 1 }} {...responderProps}>
-      {rows.flat().map(renderKey)}
+      {keys.map(renderKey)}
       <PressOverlay
         tracker={tracker}
         size={size}
         rowCount={rows.length}
         labelScale={labelScale}
         isShifted={props.shiftState !== 'off'}
-        showsKeyPreviews={props.showsKeyPreviews}
+        showsKeyPreviews={props.showsKeyPreviews && !isPad}
+        isUnderPlainBar={isSensitiveField(fieldType)}
       />
       {/* The target of every pointer. It is a sibling of the keys because Android sends no hover
           events, which TalkBack explores with, to the children of a box-only view. */}

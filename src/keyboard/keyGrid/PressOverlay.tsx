@@ -7,6 +7,7 @@ import { POPUP_PADDING } from '@/domain/layouts/touch/alternatesPopup';
 import { clamp, getKeyBounds, type GridSize } from '@/domain/layouts/touch/gridGeometry';
 import type { TouchTracker } from '@/domain/layouts/touch/touchTracker';
 
+import { PLAIN_BAR_HEIGHT, TOP_BAR_HEIGHT } from '../keyboardMetrics';
 import { Highlight } from './Highlight';
 import { KeyLabel } from './KeyLabel';
 import { getLabelFontSize } from './labelSize';
@@ -18,13 +19,13 @@ interface PressOverlayProps {
   labelScale: number;
   isShifted: boolean;
   showsKeyPreviews: boolean;
+  /** True if only the low bar of a sensitive field is above the grid. */
+  isUnderPlainBar: boolean;
 }
 
 // Lengths are in dp.
 const CELL_HEIGHT = 40;
 const OVERLAY_HEIGHT = CELL_HEIGHT + 2 * POPUP_PADDING;
-/** The height of the smallest bar above the grid. The keyboard's window clips anything higher. */
-const MAX_OVERHANG = 34;
 const PREVIEW_CELL_WIDTH = 38;
 const PREVIEW_LABEL_SCALE = 1.25;
 
@@ -36,6 +37,7 @@ export function PressOverlay({
   labelScale,
   isShifted,
   showsKeyPreviews,
+  isUnderPlainBar,
 }: PressOverlayProps): ReactElement | null {
   const { pressedKey, popup } = useStore(tracker.feedback);
   if (pressedKey?.type !== 'text' || (!popup && !showsKeyPreviews)) return null;
@@ -44,6 +46,8 @@ export function PressOverlay({
   const cells: KeyText[] = popup?.cells ?? [pressedKey];
   const cellWidth = popup?.cellWidth ?? PREVIEW_CELL_WIDTH;
   const cellsLeft = popup?.left ?? keyBounds.left + (keyBounds.width - cellWidth) / 2;
+  // The keyboard's window clips anything above the bar.
+  const maxOverhang = isUnderPlainBar ? PLAIN_BAR_HEIGHT : TOP_BAR_HEIGHT;
   const width = cells.length * cellWidth + 2 * POPUP_PADDING;
 
   return (
@@ -53,7 +57,7 @@ export function PressOverlay({
       className="absolute flex-row rounded-xl bg-letter-key"
       style={{
         left: clamp(cellsLeft - POPUP_PADDING, 0, size.width - width),
-        top: Math.max(-MAX_OVERHANG, keyBounds.top - OVERLAY_HEIGHT),
+        top: Math.max(-maxOverhang, keyBounds.top - OVERLAY_HEIGHT),
         height: OVERLAY_HEIGHT,
         padding: POPUP_PADDING,
         boxShadow: '0 3px 12px rgba(0, 0, 0, 0.4)',

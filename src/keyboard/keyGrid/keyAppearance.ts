@@ -13,10 +13,13 @@ export interface KeyAppearance {
   accessibilityLabel: string;
   label?: string;
   icon?: IconName;
+  /** True if `label` is a language name, which is muted and can be truncated. */
+  isSpaceBar?: boolean;
 }
 
 export interface KeyAppearanceOptions {
   shiftState: ShiftState;
+  isPad: boolean;
   scriptLabel: string;
   latinToggleLabel: string | null;
   spaceLabel: string;
@@ -62,8 +65,12 @@ function getFunctionKeyAppearance(
   switch (id) {
     case 'shift':
       return getShiftAppearance(options.shiftState, t);
-    case 'space':
-      return { variant: 'letter', label: options.spaceLabel, accessibilityLabel: t('keys.space') };
+    case 'space': {
+      const accessibilityLabel = t('keys.space');
+      return options.isPad
+        ? { variant, label: '␣', accessibilityLabel }
+        : { variant: 'letter', label: options.spaceLabel, isSpaceBar: true, accessibilityLabel };
+    }
     case 'action':
       return {
         variant: 'primary',

@@ -74,7 +74,7 @@ export const INDIC_LANGUAGES = {
     },
     currencySymbol: '₹',
     alternateDigits: '೧೨೩೪೫೬೭೮೯೦',
-    labelScale: 0.75,
+    labelScale: 0.85,
   },
   mr: { ...DEVANAGARI, digits: DEVANAGARI_DIGITS, alternateDigits: ASCII_DIGITS },
   ta: {
@@ -101,6 +101,6 @@ export const INDIC_LANGUAGES = {
     },
     currencySymbol: '₹',
     alternateDigits: '౧౨౩౪౫౬౭౮౯౦',
-    labelScale: 0.8,
+    labelScale: 0.85,
   },
 } satisfies Record<string, LanguageDefinition>;
