@@ -11,7 +11,9 @@ const runtime = createRuntime(createDeviceServices());
 function registerRoot(name: string, loadRoot: () => ComponentType<RootProps>): void {
   AppRegistry.registerComponent(name, () => {
     const Root = loadRoot();
-    return () => createElement(Root, { runtime });
+    return function RootWithRuntime() {
+      return createElement(Root, { runtime });
+    };
   });
 }
 

@@ -73,15 +73,17 @@ export function Controls({ runtime }: { runtime: FakeRuntime }): ReactElement {
       <Choice
         title="Microphone permission"
         options={['granted', 'undetermined', 'denied']}
-        onSelect={(permission) => (recognizer.permission = permission)}
+        onSelect={(permission) => Object.assign(recognizer, { permission })}
       />
       <Choice
         title="Engine"
         options={['normal', 'slow', 'failing']}
-        onSelect={(behavior) => {
-          translator.delayMs = behavior === 'slow' ? SLOW_ENGINE_DELAY_MS : 0;
-          translator.isFailing = behavior === 'failing';
-        }}
+        onSelect={(behavior) =>
+          Object.assign(translator, {
+            delayMs: behavior === 'slow' ? SLOW_ENGINE_DELAY_MS : 0,
+            isFailing: behavior === 'failing',
+          })
+        }
       />
       <Choice
         title="Field type"

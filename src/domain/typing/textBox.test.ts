@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { countGraphemes } from '../text/graphemes';
 import { createTextBox } from './textBox';
