@@ -4,7 +4,7 @@ import type { WordFrequencies } from './encodeWordTrie';
 import { WORD_LIST_SOURCES } from './wordListSources';
 
 /** Messages resemble dialogue more than they resemble an encyclopedia. */
-const WIKIPEDIA_WEIGHT = 0.25;
+const WIKIPEDIA_WEIGHT = 0.35;
 
 /** SCOWL's size levels, from common to rare, and the frequency given to each level's words. */
 const SCOWL_FREQUENCIES = { 10: 2e-7, 20: 2e-7, 35: 5e-8, 40: 5e-8, 50: 0, 55: 0, 60: 0 };

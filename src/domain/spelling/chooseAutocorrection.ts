@@ -35,9 +35,9 @@ const DEFAULT_POLICY: AutocorrectPolicy = {
 };
 
 const POLICY_OVERRIDES: Partial<Record<SuggestionLanguage, Partial<AutocorrectPolicy>>> = {
-  de: { requiredCapital: /^\p{Lu}/u },
+  de: { minMargin: 23, requiredCapital: /^\p{Lu}/u },
   // The English list holds a whole dictionary, so an unlisted word is almost always an error.
-  en: { minMargin: 20, maxSlipCost: 240, maxMisspellingCost: 190, requiredCapital: /^I$|^I'/ },
+  en: { maxSlipCost: 240, maxMisspellingCost: 190, requiredCapital: /^I$|^I'/ },
   // Many frequent French words are one key apart: le, me, de, se, ce.
   fr: { minMargin: 29, maxSlipCost: 185 },
 };

@@ -1,3 +1,4 @@
+import { rescoreCandidate } from './rescoreCandidate';
 import { rankCandidates, type Candidate } from './searchCandidates';
 
 export const SUGGESTION_COUNT = 3;
@@ -16,7 +17,10 @@ export function orderSuggestions({
   corrections,
   completions,
 }: SuggestionSources): string[] {
-  const candidates = rankCandidates([...corrections, ...completions]);
+  const candidates = rankCandidates([
+    ...corrections.map((candidate) => rescoreCandidate(lowercaseWord, candidate, 'correction')),
+    ...completions.map((candidate) => rescoreCandidate(lowercaseWord, candidate, 'completion')),
+  ]);
   const committedWord = correctedWord ?? candidates.find(({ errorCost }) => errorCost === 0)?.word;
   const otherWords = candidates.map(({ word }) => word).filter((word) => word !== committedWord);
   const words = committedWord ? [committedWord, ...otherWords] : otherWords;

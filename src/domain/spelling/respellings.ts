@@ -16,6 +16,11 @@ const RESPELLING_RULES: Partial<Record<SuggestionLanguage, RespellingRule[]>> = 
   ],
   en: [
     [/([^aeiou])y(?=e?s$|ed$|er$|est$)e?/, '$1ie'],
+    [/([^aeiou])e(ing|ly|ment|ful)?$/, '$1$2'],
+    [/([^aeiou])(ly|ment|ful|less)$/, '$1e$2'],
+    [/i$/, 'y'],
+    [/^wh/, 'w'],
+    [/^w(?!h)/, 'wh'],
     [/fe?s$/, 'ves'],
     [/icly$/, 'ically'],
     [/(sh|ch|c|ss?)i?[ou]n/, 'tion'],

@@ -11,6 +11,8 @@ export interface Candidate {
 
 export interface SearchOptions {
   maxErrorCost: number;
+  /** Errors are spread over a word, so the limit starts here and grows with each typed letter. */
+  initialErrorCost: number;
   /** Whether a candidate may continue past the end of the typed word. */
   includesCompletions: boolean;
   /** The search is exhaustive at least this far behind the best candidate. */
@@ -23,8 +25,6 @@ const COST_LIMITS = [150, 210, 330];
 const MAX_VISIT_COUNT = 3000;
 /** One more than is shown, since a candidate can be offensive or differ only in case. */
 const CANDIDATE_COUNT = 4;
-/** Errors are spread over a word, so a short prefix may hold only about one. */
-const INITIAL_ERROR_LIMIT = 80;
 const ERROR_LIMIT_PER_LETTER = 11;
 const COMPLETION_COST = 30;
 const COMPLETED_LETTER_COST = 4;
@@ -46,12 +46,12 @@ export function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
 export function searchCandidates(
   trie: WordTrie,
   { substitutions, insertions, omissions }: WordEditCosts,
-  { maxErrorCost, includesCompletions, minMargin }: SearchOptions,
+  { maxErrorCost, initialErrorCost, includesCompletions, minMargin }: SearchOptions,
 ): Candidate[] {
   const { letters, symbols, levels, levelCosts, firstChildren } = trie;
   const { missingDouble, transposition, firstLetter, diagonalKey } = EDIT_COSTS;
   const errorLimits = Array.from({ length: substitutions.length + 1 }, (_, index) =>
-    Math.min(maxErrorCost, INITIAL_ERROR_LIMIT + ERROR_LIMIT_PER_LETTER * index),
+    Math.min(maxErrorCost, initialErrorCost + ERROR_LIMIT_PER_LETTER * index),
   );
   const path: number[] = [];
   let candidates: Candidate[] = [];
