@@ -78,7 +78,7 @@ export function PreviewText({
         ) : (
           <WarningLine warning={warning} />
         )}
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={1} className="shrink-0">
           {attribution}
         </AppText>
       </View>

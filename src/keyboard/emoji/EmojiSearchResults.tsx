@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -10,6 +10,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { EmojiCell } from './EmojiCell';
 import { useEmojiPicker } from './useEmojiPicker';
+
+/** Sizes the grid until the first layout event. */
+const INITIAL_SIZE = { width: 352, height: EMOJI_CELL_SIZE };
 
 interface EmojiSearchResultsProps {
   query: string;
@@ -35,11 +38,16 @@ export function EmojiSearchResults({
       ),
     [languageCode, picker, searchedQuery],
   );
+  const [size, setSize] = useState(INITIAL_SIZE);
+  const columnCount = Math.max(2, Math.floor(size.width / EMOJI_CELL_SIZE));
   const emptyMessage = t(searchedQuery === '' ? 'emoji.searchHint' : 'emoji.noResults');
   useAnnouncement(choices.length === 0 ? emptyMessage : null);
 
   return (
-    <View className="h-11 min-h-9 shrink justify-center px-1">
+    <View
+      className="mx-1 flex-1 justify-center"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {choices.length === 0 ? (
         <AppText variant="secondary" className="px-2 text-center" numberOfLines={2}>
           {emptyMessage}
@@ -47,15 +55,16 @@ export function EmojiSearchResults({
       ) : (
         <FlatList
           // A new query starts at its best result.
-          key={searchedQuery}
-          horizontal
+          key={`${columnCount} ${searchedQuery}`}
+          numColumns={columnCount}
+          columnWrapperStyle={{ height: Math.min(EMOJI_CELL_SIZE, size.height) }}
+          initialNumToRender={Math.ceil(size.height / EMOJI_CELL_SIZE)}
           data={choices}
           keyExtractor={(choice) => choice.text}
           renderItem={({ item }) => (
-            <EmojiCell choice={item} picker={picker} width={EMOJI_CELL_SIZE} />
+            <EmojiCell choice={item} picker={picker} width={size.width / columnCount} />
           )}
           windowSize={3}
-          showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="always"
         />
       )}

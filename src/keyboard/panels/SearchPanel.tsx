@@ -58,7 +58,7 @@ export function SearchPanel({ panel }: { panel: KeyboardPanel }): ReactElement {
           </View>
         </View>
       </View>
-      <View className="flex-1 justify-end">
+      <View className="flex-1">
         <SearchResults panel={panel} />
       </View>
     </View>
