@@ -14,6 +14,8 @@ export interface NoticeProps {
   title: string;
   detail?: string;
   action?: { label: string; onPress(): void; disabled?: boolean };
+  /** Puts the action under the text, for large font scales. */
+  isStacked?: boolean;
   className?: string;
 }
 
@@ -24,6 +26,7 @@ export function Notice({
   title,
   detail,
   action,
+  isStacked = false,
   className = 'min-h-[58px] rounded-2xl bg-card px-4 py-2',
 }: NoticeProps): ReactElement {
   useAnnouncement(detail ? `${title}. ${detail}` : title);
@@ -33,8 +36,13 @@ export function Notice({
       <View className="flex-1">
         <AppText variant="strong">{title}</AppText>
         {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
+        {action && isStacked && (
+          <Button variant="secondary" size="small" className="mt-1 self-start" {...action} />
+        )}
       </View>
-      {action && <Button variant="secondary" size="small" className="max-w-[45%]" {...action} />}
+      {action && !isStacked && (
+        <Button variant="secondary" size="small" className="max-w-[45%]" {...action} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { TabScreen } from '@/components/TabScreen';
 import { TileGrid } from '@/components/TileGrid';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { ProRow } from '../upgrade/ProRow';
 import { LinkTile } from './LinkTile';
@@ -18,6 +19,7 @@ import { useHomeViewModel } from './useHomeViewModel';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const home = useHomeViewModel();
 
   return (
@@ -42,7 +44,7 @@ export function HomeScreen(): ReactElement {
           onSwap={home.swapActivePair}
         />
         {home.notices.map((notice) => (
-          <Notice key={notice.icon} {...notice} />
+          <Notice key={notice.icon} {...notice} isStacked={hasLargeText} />
         ))}
         <TestField text={home.testText} onChangeText={home.setTestText} />
         <TileGrid minTileWidth={144} columnCounts={[3, 2]}>

@@ -27,6 +27,7 @@ export function TestField({ text, onChangeText }: TestFieldProps): ReactElement 
         enterKeyHint="send"
         submitBehavior="submit"
         onSubmitEditing={() => onChangeText('')}
+        maxFontSizeMultiplier={1.6}
         autoComplete="off"
         importantForAutofill="no"
         style={createInputStyle(colors)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -7,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { MobileDataSheet } from '@/components/MobileDataSheet';
 import { Spinner } from '@/components/Spinner';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { LanguagePickerSheet } from '../pairs/LanguagePickerSheet';
 import type { SetupChecklistState, SetupStep } from './useSetupChecklist';
@@ -19,6 +21,7 @@ interface SetupStepRowProps {
 
 function SetupStepRow({ step, stepNumber, isNext }: SetupStepRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const title = t(`setup.${step.id}.title`);
   const numberTile = <IconTile text={String(stepNumber)} />;
 
@@ -34,23 +37,27 @@ function SetupStepRow({ step, stepNumber, isNext }: SetupStepRowProps): ReactEle
   }
 
   const hasFailed = step.state === 'failed';
-  return (
-    <ListRow
-      title={title}
-      subtitle={hasFailed ? t('setup.download.failed') : step.hint}
-      subtitleColor={hasFailed ? 'danger' : 'muted'}
-      leading={numberTile}
-      trailing={
-        <Button
-          size="small"
-          variant={isNext ? 'primary' : 'secondary'}
-          className="max-w-[42%]"
-          label={t(`setup.${step.id}.action`)}
-          disabled={step.state === 'blocked'}
-          onPress={step.startStep}
-        />
-      }
+  const button = (
+    <Button
+      size="small"
+      variant={isNext ? 'primary' : 'secondary'}
+      className={hasLargeText ? 'mx-4 mb-3' : 'max-w-[42%]'}
+      label={t(`setup.${step.id}.action`)}
+      disabled={step.state === 'blocked'}
+      onPress={step.startStep}
     />
+  );
+  return (
+    <View>
+      <ListRow
+        title={title}
+        subtitle={hasFailed ? t('setup.download.failed') : step.hint}
+        subtitleColor={hasFailed ? 'danger' : 'muted'}
+        leading={numberTile}
+        trailing={!hasLargeText && button}
+      />
+      {hasLargeText && button}
+    </View>
   );
 }
 
