@@ -7,7 +7,14 @@ const moduleNameMapper = {
   '^@modules/(.*)$': '<rootDir>/modules/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
-const nodeDirectories = ['src/domain', 'src/persistence', 'src/styles', 'scripts', 'bench'];
+const nodeDirectories = [
+  'src/domain',
+  'src/persistence',
+  'src/styles',
+  'src/locales',
+  'scripts',
+  'bench',
+];
 const modulePathIgnorePatterns = ['<rootDir>/android', '<rootDir>/dev/dist-web', '<rootDir>/dist'];
 
 module.exports = {

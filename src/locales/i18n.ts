@@ -13,6 +13,21 @@ declare module 'i18next' {
   }
 }
 
+/** Only the catalog of the phone's language is evaluated. */
+export const CATALOG_LOADERS: Record<UiLanguage, () => object> = {
+  en: () => en,
+  es: () => require('./es.json'),
+  pt: () => require('./pt.json'),
+  fr: () => require('./fr.json'),
+  de: () => require('./de.json'),
+  ru: () => require('./ru.json'),
+  ar: () => require('./ar.json'),
+  hi: () => require('./hi.json'),
+  id: () => require('./id.json'),
+  ja: () => require('./ja.json'),
+  zh: () => require('./zh.json'),
+};
+
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({
@@ -27,5 +42,7 @@ export function createI18n(): I18n {
 }
 
 export function setUiLanguage(i18n: I18n, uiLanguage: UiLanguage): void {
-  if (i18n.language !== uiLanguage) void i18n.changeLanguage(uiLanguage);
+  if (i18n.language === uiLanguage) return;
+  i18n.addResourceBundle(uiLanguage, 'translation', CATALOG_LOADERS[uiLanguage]());
+  void i18n.changeLanguage(uiLanguage);
 }
