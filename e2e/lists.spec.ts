@@ -98,6 +98,14 @@ test.describe('sheets', () => {
     expect(await getTargetLanguages(page)).toEqual(['es', 'en']);
   });
 
+  test('the field of a new phrase takes the focus', async ({ page }) => {
+    await openHostApp(page, '/phrases');
+
+    await getButton(page, 'New phrase').click();
+
+    await expect(getPhraseField(page)).toBeFocused();
+  });
+
   test('a sheet stays usable after rotation', async ({ page }) => {
     await openHostApp(page, '/phrases');
     await getButton(page, 'New phrase').click();
@@ -105,6 +113,7 @@ test.describe('sheets', () => {
     await getButton(page, 'Save').hover();
 
     await page.setViewportSize({ width: 740, height: 360 });
+    await expect(getTopSheet(page).getByRole('textbox', { name: 'Category' })).toBeInViewport();
     await clickSheetButton(page, 'Save');
 
     await expect(getButton(page, 'See you at nine')).toBeVisible();

@@ -67,6 +67,19 @@ test('models opened at a language', async ({ page }) => {
   await captureScreenshot(page, 'models-deleted');
 });
 
+for (const status of ['loading', 'failed'] as const) {
+  test(`models ${status}`, async ({ page }) => {
+    await openHostApp(page, '/');
+    await page.evaluate((modelsStatus) => {
+      const { modelManager, services } = window.sotto;
+      const state = { ...modelManager.getState(), status: modelsStatus };
+      modelManager.getState = () => state;
+      services.inputMethod.openAppRoute('/models');
+    }, status);
+    await captureScreenshot(page, `models-${status}`);
+  });
+}
+
 test('pairs on the free plan', async ({ page }) => {
   await openHostApp(page, '/pairs', { pairs: [], downloadedLanguages: [] });
   await captureAllSizes(page, 'pairs-empty');

@@ -8,18 +8,22 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { SHEET_APPEARANCE } from './sheetAppearance';
 
-const LIST_SNAP_POINTS = ['92%'];
+/** Below 1 also because the library does not move a sheet to the very top after a rotation. */
+const MAX_HEIGHT_RATIO = 0.92;
+const LIST_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
 
 export interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet by a swipe, the backdrop or Back. */
   onClose(): void;
+  /** Called when the entry animation ends. Focusing a field earlier displaces the sheet. */
+  onOpened?(): void;
   /** If true, the sheet is tall and `children` holds a `BottomSheetFlatList`. */
   hasList?: boolean;
   children: ReactNode;
@@ -51,9 +55,15 @@ function SheetContent({ isClosingStore, hasList, children }: SheetContentProps):
 }
 
 /** Mounted once for each opening, because a modal that is dismissed twice never presents again. */
-function PresentedSheet({ onClose, hasList, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+function PresentedSheet({
+  onClose,
+  onOpened,
+  hasList,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const availableHeight = useWindowDimensions().height - insets.top;
   const [isClosingStore] = useState(() => createStore(() => false));
   const closeSheet = useEffectEvent(() => onClose());
 
@@ -85,7 +95,9 @@ function PresentedSheet({ onClose, hasList, children }: Omit<SheetProps, 'isOpen
       stackBehavior="push"
       topInset={insets.top}
       enableDynamicSizing={!hasList}
+      maxDynamicContentSize={availableHeight * MAX_HEIGHT_RATIO}
       snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
+      onChange={(index) => index === 0 && onOpened?.()}
       onDismiss={handleDismiss}
     >
       <SheetContent isClosingStore={isClosingStore} hasList={hasList}>

@@ -30,6 +30,7 @@ export function CategoryChips({
       horizontal={!isVertical}
       data={[null, ...categories]}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
       contentContainerClassName={isVertical ? '' : 'gap-1.5'}
       renderItem={({ item: category }) => (
         <Chip

@@ -27,7 +27,10 @@ interface EmptyStateProps {
 function EmptyState({ hasIllustration, onAddPhrases }: EmptyStateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-1 px-6">
+    <ScrollView
+      contentContainerClassName="grow items-center justify-center gap-1 px-6"
+      keyboardShouldPersistTaps="always"
+    >
       {hasIllustration && (
         <View className="mb-2">
           <IconTile isLarge icon="chatbox-ellipses-outline" />
@@ -105,12 +108,13 @@ export function PhrasesPanel({
               keyExtractor={(phrase) => phrase.id}
               initialNumToRender={6}
               windowSize={7}
+              keyboardShouldPersistTaps="always"
               ItemSeparatorComponent={Divider}
               ListHeaderComponent={
                 phraseTranslator && (
                   <PhraseFailureNotice
                     phraseTranslator={phraseTranslator}
-                    className="border-b border-border px-4"
+                    className="border-b border-border px-4 py-1.5"
                     onOpenModels={(missing) => onOpenRoute(`/models?language=${missing.join()}`)}
                   />
                 )
@@ -124,7 +128,7 @@ export function PhrasesPanel({
               )}
             />
             {phraseTranslator && (
-              <AppText variant="caption" numberOfLines={1} className="self-end px-4 py-1">
+              <AppText variant="caption" numberOfLines={1} className="shrink-0 self-end px-4 py-1">
                 {attribution}
               </AppText>
             )}

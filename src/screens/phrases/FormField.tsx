@@ -1,15 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type TextInputProps } from 'react-native';
+import type { TextInput } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldError';
 import { useTheme } from '@/contexts/theme';
 import { createInputStyle } from '@/styles/inputStyle';
 
-const MULTILINE_STYLE = { minHeight: 88, maxHeight: 132, paddingVertical: 12 };
+const MULTILINE_STYLE = { minHeight: 68, maxHeight: 112, paddingVertical: 0, marginVertical: 12 };
 
 interface FormFieldProps extends TextInputProps {
+  ref?: Ref<TextInput | undefined>;
   label: string;
   /** Shown opposite the label. */
   counter?: ReactNode;

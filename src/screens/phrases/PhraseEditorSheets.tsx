@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { PromptSheet } from '@/components/PromptSheet';
@@ -20,6 +21,7 @@ export function PhraseEditorSheets({
   categories,
 }: PhraseEditorSheetsProps): ReactElement | null {
   const { t } = useTranslation();
+  const textFieldRef = useRef<TextInput>(undefined);
   if (!editor.state) return null;
   const { phrase, draft, step, hasWriteFailed = false } = editor.state;
 
@@ -27,14 +29,19 @@ export function PhraseEditorSheets({
     editor.showStep('form');
   }
 
+  function focusEmptyForm(): void {
+    if (draft.text === '' && draft.category === '') textFieldRef.current?.focus();
+  }
+
   return (
     <>
-      <Sheet isOpen={step === 'form'} onClose={editor.requestClose}>
+      <Sheet isOpen={step === 'form'} onOpened={focusEmptyForm} onClose={editor.requestClose}>
         <SheetHeader
           title={t(phrase ? 'phrases.form.editTitle' : 'phrases.form.addTitle')}
           onClose={editor.requestClose}
         />
         <PhraseForm
+          textFieldRef={textFieldRef}
           initialDraft={draft}
           categories={categories}
           hasWriteFailed={hasWriteFailed}

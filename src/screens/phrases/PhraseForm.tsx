@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 // React Native's own ScrollView loses its gestures to the sheet on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, type TextInput } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ import { countGraphemes } from '@/domain/text/graphemes';
 import { FormField } from './FormField';
 
 interface PhraseFormProps {
+  textFieldRef: Ref<TextInput | undefined>;
   initialDraft: PhraseDraft;
   categories: string[];
   hasWriteFailed: boolean;
@@ -24,6 +25,7 @@ interface PhraseFormProps {
 }
 
 export function PhraseForm({
+  textFieldRef,
   initialDraft,
   categories,
   hasWriteFailed,
@@ -53,7 +55,7 @@ export function PhraseForm({
     <View className="gap-4">
       <FormField
         multiline
-        autoFocus={initialDraft.text === ''}
+        ref={textFieldRef}
         label={t('phrases.form.text')}
         placeholder={t('phrases.form.textPlaceholder')}
         value={draft.text}
