@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 
@@ -25,20 +25,22 @@ export function CategoryChips({
   }
 
   return (
-    <FlatList
+    // A horizontal FlatList takes its direction from `I18nManager`, which can differ from the UI's.
+    <ScrollView
       role="radiogroup"
       horizontal={!isVertical}
-      data={[null, ...categories]}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       contentContainerClassName={isVertical ? '' : 'gap-1.5'}
-      renderItem={({ item: category }) => (
+    >
+      {[null, ...categories].map((category) => (
         <Chip
+          key={JSON.stringify(category)}
           label={getLabel(category)}
           isSelected={category === selectedCategory}
           onPress={() => onSelectCategory(category)}
         />
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
