@@ -38,9 +38,12 @@ export class FakeInputMethod implements InputMethod {
   appSettingsOpenCount = 0;
   /** Android reports a selection some time after the edit that caused it. */
   selectionDelayMs = 5;
+  /** Drops a report that a later one supersedes before its delivery, as a busy app does. */
+  mergesSelectionEvents = false;
 
   private lastSessionId = 0;
   private isLandscape = false;
+  private selectionTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly startEvents = createEmitter<InputSession>();
   private readonly selectionEvents = createEmitter<SelectionChange>();
   private readonly hideEvents = createEmitter();
@@ -199,6 +202,10 @@ export class FakeInputMethod implements InputMethod {
       selectionEnd: field.cursor,
       composingEnd: field.composingRange?.end ?? -1,
     };
-    setTimeout(() => this.selectionEvents.emit(change), this.selectionDelayMs);
+    if (this.mergesSelectionEvents) clearTimeout(this.selectionTimer);
+    this.selectionTimer = setTimeout(
+      () => this.selectionEvents.emit(change),
+      this.selectionDelayMs,
+    );
   }
 }

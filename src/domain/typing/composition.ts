@@ -52,7 +52,10 @@ export function createComposition(
     commitCandidate,
     commitInput,
     addKey(key) {
-      if (!getComposer()?.acceptsKey(input, key)) return false;
+      const composer = getComposer();
+      // Chinese and Japanese have no case, so a capital stands for the Latin letter itself.
+      const isLatinCapital = composer?.getCandidates !== undefined && /^[A-Z]$/.test(key);
+      if (isLatinCapital || !composer?.acceptsKey(input, key)) return false;
       setInput(input + key);
       return true;
     },

@@ -148,8 +148,9 @@ export function createEditor(options: EditorOptions): Editor {
     const word = getTypedWord(target.getKnownText());
     if (!word) return;
     composition.abandonInput();
-    target.replaceBeforeCursor(word.text.length, `${suggestion} `);
-    lastEdit = { type: 'suggestion' };
+    const addsSpace = !WORD_END_PATTERN.test(target.getNextCharacter());
+    target.replaceBeforeCursor(word.text.length, addsSpace ? `${suggestion} ` : suggestion);
+    lastEdit = addsSpace ? { type: 'suggestion' } : null;
   }
 
   return {

@@ -83,6 +83,7 @@ export function createTextBox(): TextBox {
     setText: (text) => store.setState(createState(text)),
     setCursor,
     getKnownText,
+    getNextCharacter: () => store.getState().text.charAt(store.getState().cursor),
     replaceBeforeCursor,
     commitText: (text) => replaceBeforeCursor(store.getState().composingLength, text),
     setComposingText(text) {

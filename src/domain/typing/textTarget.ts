@@ -23,6 +23,8 @@ export interface TextTarget {
    * never read, so there it is only what the keyboard has typed since the cursor last moved.
    */
   getKnownText(): string;
+  /** The UTF-16 code unit after the cursor. It is `''` at the end, and always in the host field. */
+  getNextCharacter(): string;
   /** A box answers at once, the host field later. */
   requestCapsMode(onAnswer: (capsMode: CapsMode) => void): void;
 }

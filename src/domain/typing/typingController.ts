@@ -102,9 +102,19 @@ export function createTypingController(
     applyEdit(edit);
   }
 
+  /** Tabs, timers and field changes all end the word, and a failure must not stop them. */
+  function commitWord(): void {
+    try {
+      editor.composition.commitBestText();
+    } catch (error) {
+      onError(error);
+      editor.composition.abandonInput();
+    }
+  }
+
   function finishWord(edit?: () => void): void {
     endWord(() => {
-      editor.composition.commitBestText();
+      commitWord();
       edit?.();
     });
   }

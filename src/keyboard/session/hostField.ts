@@ -17,8 +17,8 @@ export interface HostField extends TextTarget {
 }
 
 export function createHostField(inputMethod: InputMethod, session: InputSession): HostField {
-  const { sessionId, fieldType, editorAction, selectionStart } = session;
-  const tracker = createSelectionTracker(selectionStart);
+  const { sessionId, fieldType, editorAction } = session;
+  const tracker = createSelectionTracker(session);
   let knownText = '';
   let composingLength = 0;
 
@@ -26,29 +26,29 @@ export function createHostField(inputMethod: InputMethod, session: InputSession)
     knownText = isSensitiveField(fieldType) ? '' : text.slice(-KNOWN_TEXT_LENGTH);
   }
 
-  function forgetKnownText(cursor: number): void {
-    setKnownText(cursor === 0 ? START_OF_TEXT : '');
+  function forgetKnownText(): void {
+    setKnownText(tracker.isAtStart() ? START_OF_TEXT : '');
     composingLength = 0;
   }
 
-  function recordEdit(removedLength: number, text: string): void {
-    tracker.expectMove(text.length - removedLength);
+  function recordEdit(removedLength: number, text: string, leavesComposingText = false): void {
+    tracker.expectMove({ distance: text.length - removedLength, leavesComposingText });
     setKnownText(knownText.slice(0, Math.max(0, knownText.length - removedLength)) + text);
-    composingLength = 0;
+    composingLength = leavesComposingText ? text.length : 0;
   }
 
-  forgetKnownText(selectionStart);
+  forgetKnownText();
 
   return {
     getKnownText: () => knownText,
+    getNextCharacter: () => '',
     commitText(text) {
       inputMethod.commitText(sessionId, text);
       recordEdit(composingLength, text);
     },
     setComposingText(text) {
       inputMethod.setComposingText(sessionId, text);
-      recordEdit(composingLength, text);
-      composingLength = text.length;
+      recordEdit(composingLength, text, true);
     },
     finishComposingText() {
       inputMethod.finishComposingText(sessionId);
@@ -63,8 +63,8 @@ export function createHostField(inputMethod: InputMethod, session: InputSession)
       // Editors delete a cluster of several code points whole or in part, each by its own rule.
       const isPredictable = knownText.length > 1 && getLastGrapheme(knownText).length === 1;
       if (isPredictable) return recordEdit(1, '');
-      tracker.expectMove(null);
-      setKnownText('');
+      tracker.expectMove({ distance: null, leavesComposingText: false });
+      forgetKnownText();
     },
     moveCursor(stepCount) {
       inputMethod.moveCursor(sessionId, stepCount);
@@ -81,8 +81,8 @@ export function createHostField(inputMethod: InputMethod, session: InputSession)
     handleSelectionChange(change) {
       if (change.sessionId !== sessionId) return false;
       const isOwnChange = tracker.isOwnChange(change, composingLength > 0);
-      const isAtUnknownStart = knownText === '' && change.selectionStart === 0;
-      if (!isOwnChange || isAtUnknownStart) forgetKnownText(change.selectionStart);
+      const isAtUnknownStart = knownText === '' && tracker.isAtStart();
+      if (!isOwnChange || isAtUnknownStart) forgetKnownText();
       return !isOwnChange;
     },
   };

@@ -5,6 +5,7 @@ import { isShiftTapped } from '@/domain/typing/shift';
 import type { MessageActions } from './messageActions';
 import type { NavigationActions } from './navigationActions';
 import type { SessionCore } from './sessionCore';
+import { getPairLanguages } from './sessionLanguages';
 import type { TranslationActions } from './translationActions';
 
 /** What the action key does next: one of the host field's actions, or one of the keyboard's. */
@@ -24,26 +25,30 @@ interface KeyActionDependencies {
 }
 
 export function createKeyActions(
-  { runtime, store, targets, typing }: SessionCore,
+  { runtime, store, targets, typing, translationTask }: SessionCore,
   { translation, message, navigation }: KeyActionDependencies,
 ): KeyActions {
   const { inputMethod, crashReporter } = runtime.services;
 
-  function getActionKeyRole(): ActionKeyRole {
+  function getDraftRole(): 'translate' | 'insert' {
+    const state = store.getState();
+    // A banner covers the preview, and the key must not insert what the user cannot see.
+    if (state.banner || translationTask.store.getState().status === 'error') return 'translate';
+    if (state.mode === 'live') return getPairLanguages(runtime, state) ? 'insert' : 'translate';
+    return translation.getCurrentOutcome() ? 'insert' : 'translate';
+  }
+
+  function getRoleWithoutCandidates(): Exclude<ActionKeyRole, 'confirm'> {
     const { mode, panel, isEditing, input } = store.getState();
-    const typingState = typing.store.getState();
-    if (typingState.candidates.length > 0) return 'confirm';
-    if (mode !== 'direct' && !panel && isShiftTapped(typingState)) return 'lineBreak';
+    if (mode !== 'direct' && !panel && isShiftTapped(typing.store.getState())) return 'lineBreak';
     if (isEditing) return 'stopEditing';
-    if (mode === 'direct' || targets.draftBox.getText() === '') return input.editorAction;
-    return mode === 'live' || translation.getCurrentOutcome() ? 'insert' : 'translate';
+    const hasDraft = mode !== 'direct' && /\S/.test(targets.draftBox.getText());
+    return hasDraft ? getDraftRole() : input.editorAction;
   }
 
   function pressActionKey(): void {
     if (typing.confirmUnconvertedInput()) return;
-    switch (getActionKeyRole()) {
-      case 'confirm':
-        return;
+    switch (getRoleWithoutCandidates()) {
       case 'lineBreak':
         return typing.handleAction({ type: 'text', text: '\n', shiftedText: '\n' });
       case 'stopEditing':
@@ -73,7 +78,8 @@ export function createKeyActions(
   }
 
   return {
-    getActionKeyRole,
+    getActionKeyRole: () =>
+      typing.store.getState().candidates.length > 0 ? 'confirm' : getRoleWithoutCandidates(),
     handleKeyDown() {
       if (runtime.stores.settings.getState().hasHaptics) inputMethod.performHapticFeedback();
     },

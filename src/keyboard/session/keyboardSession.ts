@@ -10,7 +10,7 @@ import { createLanguageActions, type LanguageActions } from './languageActions';
 import { createMessageActions, type MessageActions } from './messageActions';
 import { createNavigationActions, type NavigationActions } from './navigationActions';
 import { createSessionCore, type SessionCore, type TranslationTasks } from './sessionCore';
-import { createRequest } from './sessionLanguages';
+import { createRequest, getInputLanguage } from './sessionLanguages';
 import { followInputMethod } from './sessionLifecycle';
 import { createTranslationActions, type TranslationActions } from './translationActions';
 import { getTypingOptions } from './typingOptions';
@@ -61,13 +61,22 @@ export function createKeyboardSession(runtime: Runtime, tasks: TranslationTasks)
   );
   const detectRequestChange = createChangeDetector(() => {
     const state = store.getState();
-    return { mode: state.mode, ...createRequest(runtime, state, '') };
+    return {
+      mode: state.mode,
+      isLiveBlocked: state.isLiveBlocked,
+      ...createRequest(runtime, state, ''),
+    };
   }, translation.restartTranslation);
+  const detectInputLanguageChange = createChangeDetector(
+    () => ({ languageCode: getInputLanguage(runtime, store.getState()) }),
+    voice.dictation.stopDictation,
+  );
 
   function applyState(): void {
     detectActivePairChange();
     typing.setOptions(getTypingOptions(runtime, store.getState(), targets));
     detectRequestChange();
+    detectInputLanguageChange();
   }
 
   function handleBoxChange({ text }: TextBoxState, previous: TextBoxState): void {
@@ -82,6 +91,8 @@ export function createKeyboardSession(runtime: Runtime, tasks: TranslationTasks)
     const subscriptions = [
       store.subscribe(applyState),
       subscribeToRuntime(runtime, applyState),
+      subscribeToRuntime(runtime, navigation.resumeBlockedLive),
+      runtime.modelManager.subscribe(translation.retryAfterDownload),
       targets.draftBox.store.subscribe(handleBoxChange),
       targets.receiveBox.store.subscribe(handleBoxChange),
     ];

@@ -43,6 +43,7 @@ export function createMessageActions(
 
   function clearBox(): void {
     typing.finishWord(() => getMessageBox(core).setText(''));
+    typing.clearHistory();
     store.setState({ banner: null, messageLanguages: null });
   }
 
@@ -53,15 +54,16 @@ export function createMessageActions(
   }
 
   async function pasteFromClipboard(): Promise<void> {
-    const { hostField } = targets;
+    const { sessionId } = store.getState().input;
     const text = await clipboard.readText().catch(() => null);
-    // The host field is replaced at each hide, so this drops a read that outlasted its session.
-    if (targets.hostField !== hostField || store.getState().mode !== 'receive') return;
+    const { input, mode } = store.getState();
+    if (input.sessionId !== sessionId || mode !== 'receive') return;
 
     if (text === null) return store.setState({ banner: 'clipboardFailed' });
     if (exceedsLength(text, MAX_MESSAGE_LENGTH)) return store.setState({ banner: 'pasteTooLong' });
     if (text.trim() === '') return store.setState({ banner: 'clipboardEmpty' });
-    clearBox();
+    // A direction that was chosen for the empty box is meant for this text.
+    if (targets.receiveBox.getText() !== '') clearBox();
     targets.receiveBox.setText(text);
     translation.translateBox();
   }
@@ -71,6 +73,7 @@ export function createMessageActions(
     if (!outcome) return false;
     try {
       await clipboard.writeText(outcome.text);
+      store.setState({ banner: null });
       return true;
     } catch {
       store.setState({ banner: 'clipboardFailed' });
@@ -100,7 +103,9 @@ export function createMessageActions(
     },
     insertEmoji: (emoji) => typing.finishWord(() => getContentTarget(core).commitText(emoji)),
     appendDictation(text) {
-      appendText(getMessageBox(core), text, getInputLanguage(runtime, store.getState()));
+      const box = getMessageBox(core);
+      typing.finishWord(() => box.setCursor(box.getText().length));
+      appendText(box, text, getInputLanguage(runtime, store.getState()));
     },
     hasJustInserted: () =>
       Math.abs(clock.getNow().getTime() - lastInsertTimeMs) < DOUBLE_TAP_INTERVAL_MS,

@@ -7,9 +7,11 @@ import type { SessionCore } from './sessionCore';
 
 /** Switches between the modes and the panels. */
 export interface NavigationActions {
-  /** The selected tab closes an open panel, or else returns to direct typing. */
+  /** The selected tab ends dictation or closes an open panel, or else returns to direct typing. */
   pressTab(tab: Exclude<KeyboardMode, 'direct'>): void;
   selectMode(mode: KeyboardMode): void;
+  /** Replaces the limit view with Live if a new day or Pro has lifted the limit. */
+  resumeBlockedLive(): void;
   /** After a crash. Unlike `selectMode`, it is not remembered as the user's choice. */
   returnToDirectTyping(): void;
   openPanel(panel: KeyboardPanel): void;
@@ -27,23 +29,20 @@ export function createNavigationActions(
   const { runtime, store, targets } = core;
   const { settings, liveQuota } = runtime.stores;
 
-  /** Returns false, and counts nothing, if the day's quota is used up. */
-  function activateLive(): boolean {
-    if (selectRemainingLiveCount(runtime) === 0) return false;
-    if (!selectProLimits(runtime).isPro) {
-      const now = runtime.services.clock.getNow();
-      liveQuota.applyChanges(countLiveActivation(liveQuota.getState(), now));
-    }
-    return true;
+  function countLiveUse(): void {
+    if (selectProLimits(runtime).isPro) return;
+    const now = runtime.services.clock.getNow();
+    liveQuota.applyChanges(countLiveActivation(liveQuota.getState(), now));
   }
 
   function selectMode(mode: KeyboardMode): void {
     dictation.stopDictation();
     const previous = store.getState();
-    const isLiveBlocked = mode === 'live' && !activateLive();
+    const isLiveBlocked = mode === 'live' && selectRemainingLiveCount(runtime) === 0;
     const keepsBox = mode !== 'receive' && previous.mode !== 'receive';
     const messageLanguages = keepsBox ? previous.messageLanguages : null;
     store.setState({ ...CLOSED_VIEWS, mode, isLiveBlocked, messageLanguages });
+    if (mode === 'live' && !isLiveBlocked) countLiveUse();
 
     if (previous.input.fieldType === 'message' && (mode === 'direct' || mode === 'compose')) {
       settings.applyChanges({ messageFieldMode: mode });
@@ -55,7 +54,8 @@ export function createNavigationActions(
     // Behind the limit view there is no visible box for an emoji to go to.
     if (store.getState().isLiveBlocked) selectMode('compose');
     // The candidates belong to the text being edited, so opening them does not end the editing.
-    store.setState(panel.type === 'candidates' ? { panel } : { panel, isEditing: false });
+    const isEditing = panel.type === 'candidates' && store.getState().isEditing;
+    store.setState({ panel, isEditing, banner: null });
   }
 
   function closePanel(): void {
@@ -67,6 +67,10 @@ export function createNavigationActions(
     selectMode,
     openPanel,
     closePanel,
+    resumeBlockedLive() {
+      if (store.getState().isLiveBlocked && selectRemainingLiveCount(runtime) > 0)
+        selectMode('live');
+    },
     returnToDirectTyping() {
       dictation.stopDictation();
       store.setState({ ...CLOSED_VIEWS, mode: 'direct' });
@@ -74,6 +78,7 @@ export function createNavigationActions(
     pressTab(tab) {
       const { mode, panel } = store.getState();
       if (tab !== mode) selectMode(tab);
+      else if (dictation.store.getState().isListening) dictation.stopDictation();
       else if (panel) closePanel();
       else selectMode('direct');
     },

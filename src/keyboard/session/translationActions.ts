@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { LIVE_DEBOUNCE_MS, MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { selectPhoneLanguage } from '@/contexts/runtimeSelectors';
+import { getMissingLanguages } from '@/domain/models/languageModel';
 import type { TranslationRequest } from '@/domain/translation/direction';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 
@@ -22,11 +23,14 @@ export interface TranslationActions {
   handleTextChange(): void;
   /** Call it after a change of the mode or the languages. */
   restartTranslation(): void;
+  /** Call it after a change of the models. */
+  retryAfterDownload(): void;
 }
 
 export function createTranslationActions(core: SessionCore): TranslationActions {
   const { runtime, store, translationTask, backTranslationTask } = core;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let latestRun = Promise.resolve();
 
   function getCurrentRequest(): TranslationRequest | null {
     return createRequest(runtime, store.getState(), getMessageBox(core).getText());
@@ -59,11 +63,7 @@ export function createTranslationActions(core: SessionCore): TranslationActions 
     });
   }
 
-  async function runTranslation(): Promise<void> {
-    clearTimeout(debounceTimer);
-    const request = getCurrentRequest();
-    if (!request || !isTranslatable()) return;
-
+  async function sendRequest(request: TranslationRequest): Promise<void> {
     const outcome = await translationTask.startTranslation(request);
     if (outcome) return startBackTranslation(outcome);
 
@@ -74,9 +74,23 @@ export function createTranslationActions(core: SessionCore): TranslationActions 
     }
   }
 
+  /** Joins a pending translation of the same request, which a restart would only delay. */
+  async function runTranslation(): Promise<void> {
+    clearTimeout(debounceTimer);
+    const request = getCurrentRequest();
+    if (!request || !isTranslatable()) return;
+
+    const state = translationTask.store.getState();
+    const isPending = state.status === 'pending' && shallow(state.request, request);
+    if (!isPending) latestRun = sendRequest(request);
+    await latestRun;
+  }
+
   function askForMessageLanguage(): void {
     const state = translationTask.store.getState();
     if (state.status !== 'error' || state.failure.code !== 'detectUndetermined') return;
+    // The user has moved on to a panel. The banner asks again afterwards.
+    if (store.getState().panel) return;
     const { reason } = state.failure;
     const { targetLang } = state.request;
     store.setState({ panel: { type: 'messageLanguage', reason, targetLang }, isEditing: false });
@@ -120,6 +134,12 @@ export function createTranslationActions(core: SessionCore): TranslationActions 
       if (!translatesAutomatically() || !isTranslatable()) return discardTranslation();
       clearTimeout(debounceTimer);
       debounceTimer = setTimeout(() => void runTranslation(), LIVE_DEBOUNCE_MS);
+    },
+    retryAfterDownload() {
+      const state = translationTask.store.getState();
+      if (state.status !== 'error' || state.failure.code !== 'modelMissing') return;
+      const { models } = runtime.modelManager.getState();
+      if (getMissingLanguages(models, state.failure.languages).length === 0) void runTranslation();
     },
     restartTranslation() {
       discardTranslation();

@@ -55,6 +55,9 @@ describe.each(['direct', 'compose'] as const)('typing in %s mode', (messageField
     ['picks the first candidate at a space', 'zh', 'nihao ', '你好'],
     ['converts pinyin before punctuation', 'zh', 'xiexie。', '谢谢。'],
     ['keeps the letters of pinyin at the action key', 'zh', 'ok⏎', 'ok'],
+    ['types capitals as they are between pinyin', 'zh', 'nihao⇪ok⇧xiexie ', '你好OK谢谢'],
+    ['types capitals as they are between kana', 'ja', 'hai⇧o⇧k', 'はいOK'],
+    ['composes Telex under Caps Lock', 'vi', '⇪vieetj', 'VIỆT'],
     ['keeps kana before punctuation', 'ja', 'hon。', 'ほん。'],
   ] as const)('%s', async (_name, sourceLang, keys, expectedText) => {
     expect(await getTypedText(keys, { pairs: [[sourceLang, 'en']] })).toBe(expectedText);
@@ -131,4 +134,12 @@ describe.each(['direct', 'compose'] as const)('typing in %s mode', (messageField
 
     expect(keyboard.getText()).toBe('Seen');
   });
+});
+
+test('a suggestion inside the box does not double the space after the word', async () => {
+  const { session, typeKeys, getDraft } = await startKeyboardSession();
+  await typeKeys('good morn all←←←←');
+  session.typing.pickSuggestion('morning');
+
+  expect(getDraft()).toBe('Good morning all');
 });

@@ -21,8 +21,9 @@ export const ROOT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
 export function RootLayout(): ReactElement {
   useStatusRefresh();
   useEffect(() => {
-    // The window shows during rotation and screen transitions.
-    void setBackgroundColorAsync(colors.background);
+    // The window shows during rotation and screen transitions. The call rejects if the Activity
+    // has already finished, and then there is no window to color.
+    setBackgroundColorAsync(colors.background).catch(() => undefined);
   }, []);
 
   return (
