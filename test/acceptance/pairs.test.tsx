@@ -5,6 +5,7 @@ import { DEFAULT_THEME } from '@/styles/themes';
 
 import { pressControl } from '../support/hostControls';
 import { renderHostApp } from '../support/renderHostApp';
+import { PRO_WITH_THREE_PAIRS } from '../support/threePairsScenario';
 
 test('check 2: a free user with one pair gets the upsell and no second pair', async () => {
   const { stores } = await renderHostApp('/pairs');
@@ -19,13 +20,7 @@ test('check 2: a free user with one pair gets the upsell and no second pair', as
 describe('check 11: when Pro expires with three pairs', () => {
   async function expirePro() {
     const runtime = await renderHostApp('/pairs', {
-      purchaseState: 'active',
-      downloadedLanguages: ['es', 'fr', 'de'],
-      pairs: [
-        ['en', 'es'],
-        ['en', 'fr'],
-        ['en', 'de'],
-      ],
+      ...PRO_WITH_THREE_PAIRS,
       settings: { activePairId: 'pair-2', themeId: 'aurora' },
     });
     await act(async () => runtime.services.billing.setState('expired'));

@@ -3,18 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectActivePair } from '@/contexts/runtimeSelectors';
 import { moveRow, pressControl, waitForSheet } from '@test/support/hostControls';
 import { renderHostApp } from '@test/support/renderHostApp';
+import { PRO_WITH_THREE_PAIRS } from '@test/support/threePairsScenario';
 
-import type { FakeRuntime, Scenario } from '../../../dev/scenario';
-
-const PRO: Scenario = {
-  purchaseState: 'active',
-  downloadedLanguages: ['es', 'fr', 'de'],
-  pairs: [
-    ['en', 'es'],
-    ['en', 'fr'],
-    ['en', 'de'],
-  ],
-};
+import type { FakeRuntime } from '../../../dev/scenario';
 
 function getPairCodes({ stores }: FakeRuntime) {
   return stores.pairs.getState().map((pair) => `${pair.sourceLang}-${pair.targetLang}`);
@@ -79,7 +70,7 @@ test.each([
   ['English', 'Choose two different languages.'],
   ['French', 'You already have this pair.'],
 ])('the target %s is refused and kept in the form', async (target, message) => {
-  const runtime = await renderHostApp('/pairs', PRO);
+  const runtime = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
 
   await addPair(target);
 
@@ -89,7 +80,7 @@ test.each([
 });
 
 test('a failed write shows a message and keeps the input', async () => {
-  const { services } = await renderHostApp('/pairs', PRO);
+  const { services } = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
   services.storage.isFailing = true;
 
   await addPair('Polish');
@@ -99,7 +90,7 @@ test('a failed write shows a message and keeps the input', async () => {
 });
 
 test('saving a pair offers its missing model', async () => {
-  const { services } = await renderHostApp('/pairs', PRO);
+  const { services } = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
 
   await addPair('Polish');
   await pressControl('Download');
@@ -116,7 +107,7 @@ test('offline, the offer of a missing model is disabled', async () => {
 });
 
 test('a form that was open when Pro expired saves no extra pair', async () => {
-  const runtime = await renderHostApp('/pairs', PRO);
+  const runtime = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
   await pressControl('Add pair');
   await chooseLanguage('to', 'Polish');
 
@@ -127,7 +118,7 @@ test('a form that was open when Pro expired saves no extra pair', async () => {
 });
 
 test('a tap activates a pair', async () => {
-  const runtime = await renderHostApp('/pairs', PRO);
+  const runtime = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
 
   await pressControl(/^English to German/, 'radio');
 
@@ -135,7 +126,10 @@ test('a tap activates a pair', async () => {
 });
 
 test('deleting the active pair activates the first one', async () => {
-  const runtime = await renderHostApp('/pairs', { ...PRO, settings: { activePairId: 'pair-2' } });
+  const runtime = await renderHostApp('/pairs', {
+    ...PRO_WITH_THREE_PAIRS,
+    settings: { activePairId: 'pair-2' },
+  });
 
   await pressControl('Edit English to German');
   await pressControl('Delete pair');
@@ -145,7 +139,7 @@ test('deleting the active pair activates the first one', async () => {
 });
 
 test('an accessibility action reorders the pairs and keeps the active one', async () => {
-  const runtime = await renderHostApp('/pairs', PRO);
+  const runtime = await renderHostApp('/pairs', PRO_WITH_THREE_PAIRS);
 
   await moveRow('Reorder English to Spanish', 'moveDown');
 
@@ -154,7 +148,10 @@ test('an accessibility action reorders the pairs and keeps the active one', asyn
 });
 
 test('an extra pair can be deleted while Pro has lapsed', async () => {
-  const runtime = await renderHostApp('/pairs', { ...PRO, purchaseState: 'expired' });
+  const runtime = await renderHostApp('/pairs', {
+    ...PRO_WITH_THREE_PAIRS,
+    purchaseState: 'expired',
+  });
 
   await pressControl('Delete English to French');
   await pressControl('Delete');
