@@ -1,16 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
+
+import { useSheetStack } from '@/contexts/sheetStack';
 
 import { SHEET_APPEARANCE } from './sheetAppearance';
 
@@ -30,19 +25,19 @@ export interface SheetProps {
 }
 
 interface SheetContentProps extends Pick<SheetProps, 'hasList' | 'children'> {
-  /** A store, because the content outlives its owner for the duration of the exit animation. */
-  isClosingStore: StoreApi<boolean>;
+  sheetId: string;
 }
 
-function SheetContent({ isClosingStore, hasList, children }: SheetContentProps): ReactElement {
+function SheetContent({ sheetId, hasList, children }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isClosing = useStore(isClosingStore);
+  // False under another sheet and during the exit animation.
+  const isTopSheet = useStore(useSheetStack(), (sheetIds) => sheetIds.at(-1) === sheetId);
   const content = (
     <View
       role="dialog"
-      aria-hidden={isClosing}
+      aria-hidden={!isTopSheet}
       // A second tap during the exit animation would repeat the action that closed the sheet.
-      className={`w-full max-w-[560px] self-center px-5 pt-1 ${hasList ? 'flex-1' : ''} ${isClosing ? 'pointer-events-none' : ''}`}
+      className={`w-full max-w-[560px] self-center px-5 pt-1 ${hasList ? 'flex-1' : ''} ${isTopSheet ? '' : 'pointer-events-none'}`}
       style={{ paddingBottom: insets.bottom + 16 }}
     >
       {children}
@@ -64,28 +59,29 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const availableHeight = useWindowDimensions().height - insets.top;
-  const [isClosingStore] = useState(() => createStore(() => false));
+  const sheetStack = useSheetStack();
+  const sheetId = useId();
   const closeSheet = useEffectEvent(() => onClose());
 
   useEffect(() => {
     const modal = modalRef.current;
-    isClosingStore.setState(false);
+    sheetStack.setState((sheetIds) => [...sheetIds, sheetId], true);
     modal?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => {
-      isClosingStore.setState(true);
+      sheetStack.setState((sheetIds) => sheetIds.filter((id) => id !== sheetId), true);
       backSubscription.remove();
       Keyboard.dismiss();
       modal?.dismiss();
     };
-  }, [isClosingStore]);
+  }, [sheetStack, sheetId]);
 
   /** The modal also reports a dismissal that the owner requested, after the animation. */
   function handleDismiss(): void {
-    if (!isClosingStore.getState()) onClose();
+    if (sheetStack.getState().includes(sheetId)) onClose();
   }
 
   return (
@@ -100,7 +96,7 @@ function PresentedSheet({
       onChange={(index) => index === 0 && onOpened?.()}
       onDismiss={handleDismiss}
     >
-      <SheetContent isClosingStore={isClosingStore} hasList={hasList}>
+      <SheetContent sheetId={sheetId} hasList={hasList}>
         {children}
       </SheetContent>
     </BottomSheetModal>

@@ -1,12 +1,12 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { colors } from '@/styles/colors';
+import { View } from 'react-native';
 
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
@@ -22,17 +22,24 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+// The library's own background and handle are screen reader stops with English labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View className="pointer-events-none rounded-t-3xl bg-surface" style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center p-2.5">
+      <View className="h-1 w-9 rounded-full bg-border" />
+    </View>
+  );
+}
+
 /** The look and behavior that every bottom sheet shares. */
 export const SHEET_APPEARANCE = {
   backdropComponent: SheetBackdrop,
-  backgroundStyle: {
-    backgroundColor: colors.surface,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  handleIndicatorStyle: { backgroundColor: colors.border, width: 36 },
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
   enablePanDownToClose: true,
   keyboardBehavior: 'interactive',
   keyboardBlurBehavior: 'restore',

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { selectActivePair, selectKeyboardTheme } from '@/contexts/runtimeSelectors';
 import { DEFAULT_THEME } from '@/styles/themes';
 
-import { pressControl } from '../support/hostControls';
+import { pressControl } from '../support/pressControl';
 import { renderHostApp } from '../support/renderHostApp';
 import { PRO_WITH_THREE_PAIRS } from '../support/threePairsScenario';
 

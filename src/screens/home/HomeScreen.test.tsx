@@ -1,8 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime } from '@test/support/advanceTime';
-import { pressControl } from '@test/support/pressControl';
+import { pressControl, waitForSheet } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
 describe('active pair', () => {
@@ -50,7 +49,7 @@ describe('active pair', () => {
     await renderHostApp('/', { pairs: [] });
 
     await pressControl('Add a pair');
-    await advanceTime(1000);
+    await waitForSheet();
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });

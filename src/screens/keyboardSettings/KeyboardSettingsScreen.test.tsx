@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '@/persistence/settingsSchema';
-import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
@@ -34,7 +33,6 @@ test('saves a layout without changing those of other languages', async () => {
     settings: { layoutByLang: { fr: 'qwerty' } },
   });
   await pressControl('English, QWERTY');
-  await advanceTime(1000);
 
   await pressControl('Dvorak', 'radio');
 

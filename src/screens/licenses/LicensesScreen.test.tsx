@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
@@ -9,7 +8,6 @@ import { dependencies } from '../../../package.json';
 async function openCredit(name: RegExp) {
   const runtime = await renderHostApp('/licenses');
   await pressControl(name);
-  await advanceTime(1000);
   return runtime;
 }
 

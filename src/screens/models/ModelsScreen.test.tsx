@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createRuntime } from '@/contexts/createRuntime';
 import { advanceTime } from '@test/support/advanceTime';
-import { pressControl } from '@test/support/hostControls';
+import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectActivePair } from '@/contexts/runtimeSelectors';
-import { moveRow, pressControl, waitForSheet } from '@test/support/hostControls';
+import { moveRow } from '@test/support/moveRow';
+import { pressControl, waitForSheet } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 import { PRO_WITH_THREE_PAIRS } from '@test/support/threePairsScenario';
 

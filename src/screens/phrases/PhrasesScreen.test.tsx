@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 
 import { advanceTime } from '@test/support/advanceTime';
-import { moveRow, pressControl, waitForSheet } from '@test/support/hostControls';
+import { moveRow } from '@test/support/moveRow';
+import { pressControl, waitForSheet } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
 import type { FakeRuntime, Scenario } from '../../../dev/scenario';

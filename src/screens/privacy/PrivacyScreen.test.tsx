@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
 import { DEFAULT_SETTINGS } from '@/persistence/settingsSchema';
-import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
@@ -16,7 +15,6 @@ async function openClearSheet() {
     { phraseId: 'phrase-0', targetLang: 'es', text: 'Voy en camino', sourceHash: 'hash' },
   ]);
   await pressControl('Clear phrase cache and settings');
-  await advanceTime(1000);
   return runtime;
 }
 

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { SheetProvider } from '@/components/SheetProvider';
 import { ToastProvider } from '@/components/ToastProvider';
 import { ThemeProvider } from '@/contexts/theme';
 import { colors } from '@/styles/colors';
@@ -32,9 +32,9 @@ export function RootLayout(): ReactElement {
         <StatusBar style="light" />
         <CrashBoundary>
           <ToastProvider bottomOffset={BOTTOM_BAR_MIN_HEIGHT}>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <Stack screenOptions={SCREEN_OPTIONS} />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </ToastProvider>
         </CrashBoundary>
       </ThemeProvider>

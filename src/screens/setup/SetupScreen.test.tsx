@@ -1,14 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
 async function chooseLanguage(name: string) {
   await pressControl('Choose');
-  await advanceTime(1000);
   await pressControl(new RegExp(`^${name}`), 'radio');
-  await advanceTime(1000);
 }
 
 test('does not tick a step that the user left unfinished', async () => {
