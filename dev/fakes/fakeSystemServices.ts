@@ -60,6 +60,10 @@ export class FakeDevice implements Device {
   languageTags = ['en-US'];
   emojiVersion = 15;
 
+  private readonly focusEvents = createEmitter();
+  readonly onHostAppFocus = this.focusEvents.subscribe;
+  readonly focusHostApp = this.focusEvents.emit;
+
   getLanguageTags(): string[] {
     return this.languageTags;
   }

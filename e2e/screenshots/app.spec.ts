@@ -41,7 +41,7 @@ test('setup', async ({ page }) => {
   await captureScreenshot(page, 'app-setup-failed');
   await page.evaluate(() => {
     window.sotto.services.translator.downloadedLanguages.add('es');
-    window.sotto.services.network.setState('unmetered');
+    window.sotto.services.device.focusHostApp();
   });
   await captureScreenshot(page, 'app-setup-complete');
 });

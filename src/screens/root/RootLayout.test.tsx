@@ -1,11 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { screen } from 'expo-router/testing-library';
 
 import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderHostApp } from '@test/support/renderHostApp';
 
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { createFakeRuntime } from '../../../dev/scenario';
 
 describe.each(['/upgrade', '/voice', '/models'])('deep link %s', (route) => {
@@ -53,11 +54,11 @@ test('verifies the entitlement at start', async () => {
   expect(runtime.stores.entitlement.getState().isPro).toBe(true);
 });
 
-test('verifies the entitlement on return to the foreground', async () => {
+test('verifies the entitlement on return to the host app', async () => {
   const { services, stores } = await renderHostApp('/', { purchaseState: 'active' });
   services.billing.state = 'none';
 
-  await act(async () => services.clock.advanceDays(1));
+  await act(async () => services.device.focusHostApp());
 
   expect(stores.entitlement.getState().state).toBe('expired');
 });
@@ -71,11 +72,23 @@ test('verifies the entitlement on reconnection', async () => {
   expect(stores.entitlement.getState().isPro).toBe(true);
 });
 
-test('refreshes the models on return to the foreground', async () => {
+test.each([
+  ['the keyboard shows in another app', ({ clock }: FakeServices) => clock.advanceDays(0)],
+  ['Wi-Fi changes to mobile data', ({ network }: FakeServices) => network.setState('metered')],
+])('does not query the store when %s', async (_, emitEvent) => {
+  const { services } = await renderHostApp('/');
+  const restoreSpy = jest.spyOn(services.billing, 'restore');
+
+  await act(async () => emitEvent(services));
+
+  expect(restoreSpy).not.toHaveBeenCalled();
+});
+
+test('refreshes the models on return to the host app', async () => {
   const { services, modelManager } = await renderHostApp('/');
   services.translator.downloadedLanguages.add('fr');
 
-  await act(async () => services.clock.advanceDays(1));
+  await act(async () => services.device.focusHostApp());
 
   expect(modelManager.getState().models.fr.state).toBe('downloaded');
 });

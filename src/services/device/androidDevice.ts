@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
+import { onHostAppFocus } from '../onHostAppFocus';
 import type { Device } from './device';
 import { getEmojiVersionForApiLevel } from './emojiVersion';
 
@@ -13,4 +14,5 @@ export const androidDevice: Device = {
   async openUrl(url) {
     await openURL(url);
   },
+  onHostAppFocus,
 };

@@ -1,9 +1,8 @@
 import { sendIntent } from 'expo-linking';
-import { AppState } from 'react-native';
 
 import type { KeyboardSetupModule } from '@modules/input-method/keyboardSetupModule';
 
-import { toUnsubscribe } from '../toUnsubscribe';
+import { onHostAppFocus } from '../onHostAppFocus';
 import type { KeyboardSetup } from './keyboardSetup';
 
 export function createAndroidKeyboardSetup(nativeModule: KeyboardSetupModule): KeyboardSetup {
@@ -14,8 +13,7 @@ export function createAndroidKeyboardSetup(nativeModule: KeyboardSetupModule): K
     }),
     // The picker is a dialog that does not pause the Activity. The window regains focus after the
     // picker and after system settings alike.
-    onStatusChange: (listener) =>
-      toUnsubscribe(AppState.addEventListener('focus', () => listener())),
+    onStatusChange: onHostAppFocus,
     openKeyboardSettings: () => sendIntent('android.settings.INPUT_METHOD_SETTINGS'),
     openKeyboardPicker: () => nativeModule.openKeyboardPicker(),
   };
