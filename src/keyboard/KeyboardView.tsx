@@ -7,16 +7,18 @@ import { isSensitiveField } from '@/domain/typing/field';
 import { DraftCard } from './draft/DraftCard';
 import { selectKeyboardMetrics } from './keyboardMetrics';
 import { Keys } from './keys/Keys';
-import { LiveLimitPanel } from './panels/LiveLimitPanel';
-import { OpenPanel } from './panels/OpenPanel';
-import { SearchPanel } from './panels/SearchPanel';
-import { ReceivePanel } from './receive/ReceivePanel';
+import {
+  LiveLimitPanel,
+  OpenPanel,
+  ReceivePanel,
+  SearchPanel,
+  VoicePanel,
+} from './panels/lazyPanels';
 import { useKeyboardState, useSession, useSessionValue } from './session/sessionContext';
 import { CandidatePanel } from './strip/CandidatePanel';
 import { SuggestionStrip } from './strip/SuggestionStrip';
 import { PrivateFieldBar } from './topBar/PrivateFieldBar';
 import { TopBar } from './topBar/TopBar';
-import { VoicePanel } from './voice/VoicePanel';
 
 /** Returns the view that covers everything under the top bar, or null if the keys show. */
 function useCoveringView(): ReactElement | null {
@@ -39,11 +41,13 @@ export function KeyboardView(): ReactElement {
   function renderHeader(): ReactElement {
     if (isSensitiveField(input.fieldType)) return <PrivateFieldBar />;
     if (isSearching) return <SearchPanel panel={panel} />;
+    // React keeps each component's previous render, so `key` unmounts that text at a hide.
+    const strip = !coveringView && <SuggestionStrip key={`strip-${input.sessionId}`} />;
     return (
       <>
-        <TopBar>{isLandscape && !coveringView && <SuggestionStrip />}</TopBar>
-        {!coveringView && mode !== 'direct' && <DraftCard />}
-        {!coveringView && !isLandscape && <SuggestionStrip />}
+        <TopBar>{isLandscape && strip}</TopBar>
+        {!coveringView && mode !== 'direct' && <DraftCard key={`draft-${input.sessionId}`} />}
+        {!isLandscape && strip}
       </>
     );
   }

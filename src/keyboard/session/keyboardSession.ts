@@ -90,13 +90,15 @@ export function createKeyboardSession(runtime: Runtime, tasks: TranslationTasks)
   function connectSession(): Unsubscribe {
     const subscriptions = [
       store.subscribe(applyState),
-      subscribeToRuntime(runtime, applyState),
-      subscribeToRuntime(runtime, navigation.resumeBlockedLive),
-      runtime.modelManager.subscribe(translation.retryAfterDownload),
       targets.draftBox.store.subscribe(handleBoxChange),
       targets.receiveBox.store.subscribe(handleBoxChange),
     ];
     const stopFollowing = followInputMethod(core, voice.dictation);
+    subscriptions.push(
+      subscribeToRuntime(runtime, applyState),
+      subscribeToRuntime(runtime, navigation.resumeBlockedLive),
+      runtime.modelManager.subscribe(translation.retryAfterDownload),
+    );
     return () => {
       stopFollowing();
       subscriptions.forEach((unsubscribe) => unsubscribe());

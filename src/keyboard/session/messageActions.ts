@@ -1,7 +1,7 @@
 import type { LanguageCode } from '@/constants/languages';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { exceedsLength } from '@/domain/text/graphemes';
-import { getWordSeparator } from '@/domain/translation/letters';
+import { getWordSeparator } from '@/domain/text/wordSpacing';
 import type { TextTarget } from '@/domain/typing/textTarget';
 
 import { getContentTarget, getMessageBox, type SessionCore } from './sessionCore';
@@ -10,6 +10,7 @@ import type { TranslationActions } from './translationActions';
 
 /** Moves whole texts between the boxes, the clipboard and the host field. */
 export interface MessageActions {
+  /** Never rejects. */
   insertTranslation(): Promise<void>;
   insertOriginal(): void;
   insertPhrase(text: string): void;
@@ -30,7 +31,7 @@ export function createMessageActions(
   translation: TranslationActions,
 ): MessageActions {
   const { runtime, store, targets, typing } = core;
-  const { clipboard, clock } = runtime.services;
+  const { clipboard, clock, crashReporter } = runtime.services;
   let lastInsertTimeMs = -Infinity;
 
   /** Adds a space if `text` would otherwise join a word that the keyboard typed before it. */
@@ -51,6 +52,15 @@ export function createMessageActions(
     appendText(targets.hostField, text, languageCode);
     clearBox();
     lastInsertTimeMs = clock.getNow().getTime();
+  }
+
+  async function insertTranslation(): Promise<void> {
+    typing.finishWord();
+    const outcome = translation.getCurrentOutcome() ?? (await translation.waitForOutcome());
+    // Two taps can wait for one outcome. The first clears the box, so it is no longer current.
+    if (outcome && outcome === translation.getCurrentOutcome()) {
+      insertDraft(outcome.text, outcome.targetLang);
+    }
   }
 
   async function pasteFromClipboard(): Promise<void> {
@@ -85,14 +95,7 @@ export function createMessageActions(
     clearBox,
     pasteFromClipboard,
     copyTranslation,
-    async insertTranslation() {
-      typing.finishWord();
-      const outcome = translation.getCurrentOutcome() ?? (await translation.waitForOutcome());
-      // Two taps can wait for one outcome. The first clears the box, so it is no longer current.
-      if (outcome && outcome === translation.getCurrentOutcome()) {
-        insertDraft(outcome.text, outcome.targetLang);
-      }
-    },
+    insertTranslation: () => insertTranslation().catch((error) => crashReporter.notify(error)),
     insertOriginal() {
       typing.finishWord();
       insertDraft(targets.draftBox.getText(), getInputLanguage(runtime, store.getState()));

@@ -76,13 +76,14 @@ export function followInputMethod(core: SessionCore, dictation: Dictation): Unsu
     }));
   }
 
+  // Before the subscriptions, so that a start that throws leaves no listener behind.
+  const currentInput = inputMethod.getCurrentSession();
+  if (currentInput) startField(currentInput);
   const subscriptions = [
     inputMethod.onInputStart(handleInputStart),
     inputMethod.onSelectionChange(handleSelectionChange),
     inputMethod.onKeyboardHide(handleHide),
   ];
-  const currentInput = inputMethod.getCurrentSession();
-  if (currentInput) startField(currentInput);
 
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
