@@ -3,10 +3,15 @@ import { assemble } from 'es-hangul';
 import type { Composer } from './composer';
 
 const COMPATIBILITY_JAMO = /^[ㄱ-ㅣ]$/;
+const COMPOUND_VOWEL = 'ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ';
+/** `assemble` throws if a consonant follows a compound vowel that has no initial consonant. */
+const BARE_VOWEL_OR_SYLLABLES = new RegExp(
+  `${COMPOUND_VOWEL}|(?:[ㄱ-ㅎ]+(?:${COMPOUND_VOWEL}|[ㅏ-ㅣ])?)+`,
+  'g',
+);
 
 function assembleSyllables(input: string): string {
-  // `assemble` throws on an empty array.
-  return input === '' ? '' : assemble([...input]);
+  return input.replace(BARE_VOWEL_OR_SYLLABLES, (jamo) => assemble([...jamo]));
 }
 
 export const hangulComposer: Composer = {
