@@ -16,3 +16,10 @@ export type KeyAction =
   | { type: 'switchKeyboard' }
   /** `stepCount` is in graphemes on screen: left if negative, right if positive. */
   | { type: 'moveCursor'; stepCount: number };
+
+/** A space or an apostrophe is usually followed by a letter, so it returns to the letter page. */
+export function getNextPage(page: KeyPage, action: KeyAction): KeyPage {
+  if (action.type === 'page') return action.page;
+  const isApostrophe = action.type === 'text' && action.text === "'";
+  return isApostrophe || action.type === 'space' ? 'letters' : page;
+}

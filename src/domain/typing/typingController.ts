@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Candidate } from '../composers/composer';
-import type { KeyAction, KeyPage } from '../layouts/keyAction';
+import { getNextPage, type KeyAction, type KeyPage } from '../layouts/keyAction';
 import { createEditor, type Editor, type EditorOptions, type WordSuggestions } from './editor';
 import { getShiftState, releaseShift, toggleShift, type Shift } from './shift';
 import type { TextTarget } from './textTarget';
@@ -119,17 +119,21 @@ export function createTypingController(
     });
   }
 
+  function updatePage(action: TypingAction): void {
+    const page = getNextPage(store.getState().page, action);
+    if (page !== store.getState().page) store.setState({ page });
+  }
+
   function handleAction(action: TypingAction): void {
     switch (action.type) {
       case 'text': {
         const isShifted = getShiftState(store.getState()) !== 'off';
         applyKey(() => editor.typeText(isShifted ? action.shiftedText : action.text));
-        if (action.text === "'") store.setState({ page: 'letters' });
-        return;
+        return updatePage(action);
       }
       case 'space':
         applyKey(editor.typeSpace);
-        return store.setState({ page: 'letters' });
+        return updatePage(action);
       case 'backspace':
         return applyEdit(editor.deleteBackward);
       case 'moveCursor':
@@ -139,7 +143,7 @@ export function createTypingController(
       case 'capsLock':
         return store.setState({ manualShift: 'locked' });
       case 'page':
-        return store.setState({ page: action.page });
+        return updatePage(action);
     }
   }
 

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useReducer, useState } from 'react';
 
+import { getNextPage } from '@/domain/layouts/keyAction';
 import { TouchTracker, type TrackerOptions } from '@/domain/layouts/touch/touchTracker';
 
 /** Returns a tracker that follows `options`. A new `sessionId` cancels the press in progress. */
@@ -13,7 +14,7 @@ export function useTouchTracker(options: TrackerOptions, sessionId: number): Tou
       onKeyAction: (action) => {
         options.onKeyAction(action);
         // The tracker has assumed the new page. This corrects it if the `page` prop stays the same.
-        if (action.type === 'page') requestRender();
+        if (getNextPage(options.page, action) !== options.page) requestRender();
       },
     });
   });

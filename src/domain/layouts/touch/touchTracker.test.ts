@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getKeyAction, getKeyId } from '../key';
+import { getNextPage } from '../keyAction';
 import { buildKeyRows } from '../keyRows';
 import { getLayout } from '../layoutRegistry';
 import {
@@ -165,6 +166,16 @@ describe('rollover', () => {
     expect(getOutput()).toEqual(['page', '@']);
   });
 
+  test.each(['space', "'"])('uses the letter page after %j on the symbol page', (keyId) => {
+    const { tap, press, pressAt, release, getOutput } = createTracker();
+    tap('symbols');
+    pressAt(getCenter(keyId, 'symbols'), 0);
+    press('s', 1);
+    release(1);
+
+    expect(getOutput()).toEqual(['page', keyId, 's']);
+  });
+
   test('loses and reorders none of 10,000 overlapping keystrokes', () => {
     const ratio = fc.double({ min: 0.01, max: 0.99, noNaN: true });
     const keystroke = fc.record({
@@ -198,7 +209,7 @@ describe('rollover', () => {
           .forEach((id) => release(id));
 
         expectedActions.push(getKeyAction(key));
-        page = getKeyAction(key).page ?? page;
+        page = getNextPage(page, getKeyAction(key));
       }
       pointers.forEach((_point, id) => release(id));
 

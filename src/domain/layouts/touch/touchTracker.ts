@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getKeyAction, getKeyId, getTextAction, type Key, type KeyRows } from '../key';
-import type { KeyAction, KeyPage } from '../keyAction';
+import { getNextPage, type KeyAction, type KeyPage } from '../keyAction';
 import { createPopup, findCellIndex, type AlternatesPopup } from './alternatesPopup';
 import { findKey, getKeyBounds, type GridSize, type Point } from './gridGeometry';
 
@@ -112,7 +112,7 @@ export class TouchTracker {
 
   private emitAction(action: KeyAction): void {
     // The next pointer can land before the new page has rendered.
-    if (action.type === 'page') this.options = { ...this.options, page: action.page };
+    this.options = { ...this.options, page: getNextPage(this.options.page, action) };
     this.options.onKeyAction(action);
   }
 
