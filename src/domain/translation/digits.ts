@@ -1,6 +1,5 @@
 const DIGIT_PATTERN = /\p{Nd}/u;
 const NON_ASCII_DIGIT_PATTERN = /[^\P{Nd}0-9]/gu;
-const THOUSANDS_SEPARATOR_PATTERN = /(\d)[\s.,'’٬](?=\d{3}(?!\d))/g;
 
 /** Unicode encodes the digits of every script as a contiguous run from 0 to 9. */
 function getDigitValue(digit: string): number {
@@ -12,18 +11,4 @@ function getDigitValue(digit: string): number {
 
 export function convertToAsciiDigits(text: string): string {
   return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(getDigitValue(digit)));
-}
-
-function findNumbers(text: string): string[] {
-  return convertToAsciiDigits(text).replace(THOUSANDS_SEPARATOR_PATTERN, '$1').match(/\d+/g) ?? [];
-}
-
-/** Compares by value. A translation may regroup the digits, or reorder whole numbers. */
-export function hasSameDigits(sourceText: string, translatedText: string): boolean {
-  const sourceNumbers = findNumbers(sourceText);
-  const translatedNumbers = findNumbers(translatedText);
-  return (
-    sourceNumbers.join('') === translatedNumbers.join('') ||
-    sourceNumbers.sort().join() === translatedNumbers.sort().join()
-  );
 }

@@ -4,6 +4,7 @@ const LETTER_PATTERN = /\p{L}/u;
 /** "ß" is excluded because German text in capitals often keeps it. */
 const NON_CAPITAL_LETTER_PATTERN = /(?!ß)[\p{Ll}\p{Lo}]/u;
 const TWO_CAPITALS_PATTERN = /\p{Lu}\P{Lu}*\p{Lu}/u;
+const ENGLISH_PRONOUN_PATTERN = /(?<=\s)i(?![\p{L}\p{N}])/gu;
 
 export function hasLetters(text: string): boolean {
   return LETTER_PATTERN.test(text);
@@ -15,12 +16,8 @@ export function isAllCapitals(text: string): boolean {
 }
 
 export function convertToSentenceCase(text: string, languageCode: LanguageCode): string {
-  return text
+  const sentence = text
     .toLocaleLowerCase(languageCode)
     .replace(LETTER_PATTERN, (letter) => letter.toLocaleUpperCase(languageCode));
-}
-
-/** Chinese and Japanese put no space between words or sentences. */
-export function getWordSeparator(languageCode: LanguageCode): string {
-  return languageCode === 'zh' || languageCode === 'ja' ? '' : ' ';
+  return languageCode === 'en' ? sentence.replace(ENGLISH_PRONOUN_PATTERN, 'I') : sentence;
 }

@@ -5,11 +5,15 @@ import { exceedsLength } from '@/domain/text/graphemes';
 import { hasLetters } from './letters';
 import type { Template } from './placeholders';
 import { findProtectedSpans, type ProtectedSpan } from './protectedSpans';
-import { findSentenceRanges, type TextRange } from './sentenceRanges';
+import { findSentenceRanges } from './sentenceRanges';
+import type { TextRange } from './textRange';
 import { TranslationError } from './translationError';
 
 const TOKEN_MASK = '\uFFFC';
 const MASK_CHARACTERS = { emoji: ' ', block: '\n', token: TOKEN_MASK } as const;
+/** Soft hyphens, zero-width spaces and direction marks. The joiners are part of spelling. */
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 export interface Message {
   text: string;
@@ -37,9 +41,14 @@ export function parseMessage(text: string): Message {
   return { text, spans, maskedText: maskedText + text.slice(maskedText.length) };
 }
 
+/** An engine does not recognize a word that differs from its usual form in invisible ways. */
+function normalizeEngineInput(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').normalize('NFC');
+}
+
 /** Returns the text without its protected spans, on one line. */
 export function getProse({ maskedText }: Message): string {
-  return maskedText.replaceAll(TOKEN_MASK, ' ').replace(/\s+/g, ' ').trim().normalize('NFC');
+  return normalizeEngineInput(maskedText.replaceAll(TOKEN_MASK, ' ')).trim();
 }
 
 /** Spans with only whitespace between them share one placeholder. */
@@ -51,12 +60,12 @@ function createTemplate(text: string, range: TextRange, spans: ProtectedSpan[]):
     if (template.spans.length > 0 && piece.trim() === '') {
       template.spans.push(template.spans.pop() + text.slice(offset, end));
     } else {
-      template.pieces.push(piece.normalize('NFC'));
+      template.pieces.push(normalizeEngineInput(piece));
       template.spans.push(text.slice(start, end));
     }
     offset = end;
   }
-  template.pieces.push(text.slice(offset, range.end).normalize('NFC'));
+  template.pieces.push(normalizeEngineInput(text.slice(offset, range.end)));
   return template;
 }
 

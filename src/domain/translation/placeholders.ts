@@ -9,6 +9,9 @@ export const PLACEHOLDER_PATTERN = /[{｛]\s*(\p{Nd}+)\s*[}｝]/gu;
 const BRACE_PATTERN = /[{}｛｝]/g;
 const WORD_START_PATTERN = /^[\p{L}\p{N}]/u;
 const WORD_END_PATTERN = /[\p{L}\p{M}\p{N}]$/u;
+/** A span can hold several items, such as an emoji and a mention, so each end has its own pattern. */
+const LEADING_TOKEN_PATTERN = /^[\p{L}\p{N}_@#＠＃]/u;
+const TRAILING_TOKEN_PATTERN = /(?:^|\s)[\p{L}\p{N}_@#＠＃]\S*$/u;
 
 /** Prose interleaved with protected text: `pieces[0] + spans[0] + pieces[1] + …`. */
 export interface Template {
@@ -56,9 +59,9 @@ export function renderTemplate({ pieces, spans }: Template): string {
   let text = pieces[0] ?? '';
   spans.forEach((span, index) => {
     const nextPiece = pieces[index + 1] ?? '';
-    const isWordLike = /^[\w@#＠＃]/.test(span);
-    const leadingSpace = isWordLike && endsWithWord(text) ? ' ' : '';
-    const trailingSpace = isWordLike && WORD_START_PATTERN.test(nextPiece) ? ' ' : '';
+    const hasNextWord = WORD_START_PATTERN.test(nextPiece || (spans[index + 1] ?? ''));
+    const leadingSpace = LEADING_TOKEN_PATTERN.test(span) && endsWithWord(text) ? ' ' : '';
+    const trailingSpace = hasNextWord && TRAILING_TOKEN_PATTERN.test(span) ? ' ' : '';
     text += leadingSpace + span + trailingSpace + nextPiece;
   });
   return text;

@@ -1,6 +1,6 @@
-import { LinkifyIt } from 'linkify-it';
-
+import { findLinkRanges } from './linkRanges';
 import { PLACEHOLDER_PATTERN } from './placeholders';
+import { findMatchRanges, type TextRange } from './textRange';
 
 /**
  * `emoji` has no grammatical role, `block` separates sentences like a line break, and `token`
@@ -8,65 +8,37 @@ import { PLACEHOLDER_PATTERN } from './placeholders';
  */
 type SpanKind = 'emoji' | 'block' | 'token';
 
-/** A range of UTF-16 offsets whose text must reach the result unchanged. `end` is exclusive. */
-export interface ProtectedSpan {
+/** A range whose text must reach the result unchanged. */
+export interface ProtectedSpan extends TextRange {
   kind: SpanKind;
-  start: number;
-  end: number;
 }
 
 const SPAN_PATTERNS: readonly (readonly [SpanKind, RegExp])[] = [
-  ['token', /```.+?```|``.+?``|`[^`\r\n]+`/g],
-  // The lookbehind excludes gender-neutral spellings such as "amig@s".
-  ['token', /(?<![\w\u00C0-\u024F])[@＠][\p{L}\p{M}\p{N}_]+(?:[.@-]\w+)*/gu],
-  ['token', /[#＃][\p{L}\p{N}_][\p{L}\p{M}\p{N}_\u200C]*/gu],
+  // The lookbehind excludes a backtick that is typed as an apostrophe.
+  ['token', /```.+?```|``.+?``|(?<!\w)`[^`\r\n]+`/g],
+  // The lookbehinds exclude a sign inside a Latin word, such as "amig@s" or "F#m".
+  ['token', /(?<![\w\u00C0-\u036F])[@＠][\p{L}\p{N}_](?:[.@-]?[\p{L}\p{M}\p{N}_])*/gu],
+  ['token', /(?<![\w\u00C0-\u036F])[#＃][\p{L}\p{N}_](?:[#'’·\u200C-]?[\p{L}\p{M}\p{N}_])*/gu],
+  // Chat apps copy a mention of a full name between directional isolates.
+  ['token', /@\u2068[^\u2068\u2069\r\n]+\u2069/g],
   ['token', PLACEHOLDER_PATTERN],
   [
     'emoji',
     /(?:[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]|[#*0-9]\uFE0F?\u20E3)(?:\uFE0E|\uFE0F|\u200D|[\u{E0020}-\u{E007F}])*/gu,
   ],
-  ['emoji', /(?<!\S)(?:[:;]-?[()DPp]+|<3|[xX]D+)(?!\S)/g],
+  // Emoticons, then shortcodes such as ":smile:".
+  ['emoji', /(?<!\S)(?:[:;]['-]?[()DOPp*/]+|<3|[xX]D+)(?!\S)/g],
+  ['emoji', /(?<!\w):[a-z+][a-z\d_-]+:(?!\w)/g],
 ];
 
 const CODE_FENCE_PATTERN = /```[\s\S]+?```/g;
 
-/** A word with an inner period or colon. Only these reach the much slower link patterns. */
-const LINK_CANDIDATE_PATTERN = /(?<!\S)\S+?[.:]\S+/g;
-
-/** Forms that linkify-it rejects: any scheme, and any top-level domain after `www.` or `@`. */
-const OTHER_LINK_PATTERN =
-  /(?:\b[a-z][a-z0-9+]*:\/\/|\bwww\.)[!-~]*[\w/=#]|(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+/gi;
-
-/** Common top-level domains that the default list of linkify-it lacks. */
-// prettier-ignore
-const EXTRA_TOP_LEVEL_DOMAINS = [
-  'app', 'blog', 'chat', 'cloud', 'club', 'dev', 'link', 'live', 'news', 'online', 'page', 'site',
-  'social', 'store', 'tech', 'wiki', 'xyz',
-];
-
-const linkify = new LinkifyIt({ fuzzyLink: true }).tlds(EXTRA_TOP_LEVEL_DOMAINS, true);
-
-function findMatches(text: string, kind: SpanKind, pattern: RegExp, offset = 0): ProtectedSpan[] {
-  return Array.from(text.matchAll(pattern), (match) => ({
-    kind,
-    start: offset + match.index,
-    end: offset + match.index + match[0].length,
-  }));
+function createSpans(kind: SpanKind, ranges: TextRange[]): ProtectedSpan[] {
+  return ranges.map(({ start, end }) => ({ kind, start, end }));
 }
 
-function findLinks(text: string): ProtectedSpan[] {
-  return [...text.matchAll(LINK_CANDIDATE_PATTERN)].flatMap(({ 0: word, index: offset }) => [
-    ...findMatches(word, 'token', OTHER_LINK_PATTERN, offset),
-    ...(linkify.match(word) ?? []).map((link): ProtectedSpan => ({
-      kind: 'token',
-      start: offset + link.index,
-      end: offset + link.lastIndex,
-    })),
-  ]);
-}
-
-function findCodeBlocks(text: string): ProtectedSpan[] {
-  return findMatches(text, 'block', CODE_FENCE_PATTERN).filter(({ start, end }) =>
+function findCodeBlockRanges(text: string): TextRange[] {
+  return findMatchRanges(text, CODE_FENCE_PATTERN).filter(({ start, end }) =>
     /[\r\n]/.test(text.slice(start, end)),
   );
 }
@@ -74,9 +46,11 @@ function findCodeBlocks(text: string): ProtectedSpan[] {
 /** Returns the spans of `text` in order. Overlapping matches, and runs of emoji, form one span. */
 export function findProtectedSpans(text: string): ProtectedSpan[] {
   const matches = [
-    ...findCodeBlocks(text),
-    ...findLinks(text),
-    ...SPAN_PATTERNS.flatMap(([kind, pattern]) => findMatches(text, kind, pattern)),
+    ...createSpans('block', findCodeBlockRanges(text)),
+    ...createSpans('token', findLinkRanges(text)),
+    ...SPAN_PATTERNS.flatMap(([kind, pattern]) =>
+      createSpans(kind, findMatchRanges(text, pattern)),
+    ),
   ].sort((first, second) => first.start - second.start);
 
   const spans: ProtectedSpan[] = [];

@@ -1,21 +1,21 @@
 import type { LanguageCode } from '@/constants/languages';
 
-/** UTF-16 offsets; `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import { shiftRanges, type TextRange } from './textRange';
 
-const LINE_PATTERN = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
-/** Indentation, quote markers, and a bullet or list number. */
-const LINE_PREFIX_PATTERN = /^[\s>]*(?:(?:[-*•–]|\d{1,2}[.)])\s+)?/;
+/** A tab also ends a line here, because it separates table cells and engines drop it. */
+const LINE_PATTERN = /[^\n\r\t\v\f\u0085\u2028\u2029]+/g;
+/** Indentation, quote markers, a bullet, heading mark or list number, and a checkbox. */
+const LINE_PREFIX_PATTERN =
+  /^[\s>]*(?:(?:[-+*•◦·–—]|#+|\d{1,2}\.|\(?(?:\d{1,2}|[a-z])\))\s+)?(?:\[[ xX]\]\s+)?/;
 /**
  * Full-width terminators need no following space. Closing quotes stay with their sentence. The
  * lookbehind keeps a long run of punctuation from taking quadratic time.
  */
-const TERMINATOR_PATTERN = /(?<![.!?…।॥؟۔])[.!?…।॥؟۔]+["'”’»)\]]*\s+|[。！？]+[”’」』）]*\s*/g;
+const TERMINATOR_PATTERN =
+  /(?<![.!?…।॥؟۔])[.!?…।॥؟۔]+(?:\s»(?!\p{L})|["'“”‘’«»)\]]*)\s+|[。！？]+[”’」』）]*\s*/gu;
 const LAST_WORD_PATTERN = /[^\s("'¿¡]*$/;
-const LOWERCASE_PATTERN = /\p{Ll}/u;
+/** A lower-case letter, or the first kana of a Japanese quoting particle. */
+const CONTINUATION_PATTERN = /[\p{Ll}とっ]/u;
 /** An initial ("J"), or a dotted abbreviation ("e.g", "p.m"). */
 const INITIALS_PATTERN = /^(?:\p{L}{1,2}\.)*[\p{Lu}\p{Ll}]$/u;
 
@@ -43,7 +43,10 @@ function isAbbreviation(word: string, languageCode: LanguageCode): boolean {
 /** A missed boundary only makes a request longer; a false one damages the translation. */
 function isSentenceEnd(line: string, match: RegExpExecArray, languageCode: LanguageCode): boolean {
   const terminator = match[0].trimEnd();
+  const nextCharacter = line.charAt(match.index + match[0].length);
   if (terminator === '.') {
+    // Any word can be abbreviated before a number: "No. 5", "Jan. 12".
+    if (/\d/.test(nextCharacter)) return false;
     const precedingText = line.slice(
       Math.max(0, match.index - MAX_ABBREVIATION_LENGTH),
       match.index,
@@ -51,8 +54,8 @@ function isSentenceEnd(line: string, match: RegExpExecArray, languageCode: Langu
     return !isAbbreviation(LAST_WORD_PATTERN.exec(precedingText)?.[0] ?? '', languageCode);
   }
   // A sentence can continue after an ellipsis or a quotation: `"Why?" she asked`.
-  const canContinue = /[.…"'”’»)\]]$/.test(terminator);
-  return !(canContinue && LOWERCASE_PATTERN.test(line.charAt(match.index + match[0].length)));
+  const canContinue = /[.…"'“”‘’«»)\]」』]$/.test(terminator);
+  return !(canContinue && CONTINUATION_PATTERN.test(nextCharacter));
 }
 
 function findLineSentences(line: string, languageCode: LanguageCode): TextRange[] {
@@ -70,9 +73,6 @@ function findLineSentences(line: string, languageCode: LanguageCode): TextRange[
 /** The ranges exclude line breaks, list markers and the whitespace around each sentence. */
 export function findSentenceRanges(text: string, languageCode: LanguageCode): TextRange[] {
   return [...text.matchAll(LINE_PATTERN)].flatMap(({ 0: line, index: offset }) =>
-    findLineSentences(line, languageCode).map(({ start, end }) => ({
-      start: offset + start,
-      end: offset + end,
-    })),
+    shiftRanges(findLineSentences(line, languageCode), offset),
   );
 }

@@ -91,6 +91,10 @@ describe('protected spans', () => {
     expect(await getTranslatedText('see a.com/x now', () => '请看{0}吧')).toBe('请看 a.com/x 吧');
   });
 
+  test('restores the space after a mention that follows an emoji', async () => {
+    expect(await getTranslatedText('ask 😀 @ana now', () => '问{0}吧')).toBe('问😀 @ana 吧');
+  });
+
   test.each([
     ['drops', ''],
     ['repeats', '{0} {0}'],
@@ -106,6 +110,10 @@ describe('protected spans', () => {
 describe('capitals', () => {
   test('sends text in capitals in sentence case', async () => {
     expect(await getEngineInputs('WHERE ARE YOU? CALL ME')).toEqual(['Where are you?', 'Call me']);
+  });
+
+  test('keeps the English pronoun a capital', async () => {
+    expect(await getEngineInputs("I THINK I'M IN")).toEqual(["I think I'm in"]);
   });
 
   test('returns capitals, except in protected spans', async () => {
@@ -125,6 +133,10 @@ describe('capitals', () => {
 
 test('sends decomposed accents in composed form', async () => {
   expect(await getEngineInputs('cafe\u0301')).toEqual(['café']);
+});
+
+test('sends pasted text without its invisible characters and special spaces', async () => {
+  expect(await getEngineInputs('\u200Egood\u00A0 morn\u00ADing\u200B')).toEqual(['good morning']);
 });
 
 test.each(['', ' \n', '12:30?', '👍🏽', 'https://example.com @ana'])(

@@ -1,7 +1,8 @@
 import { BUILT_IN_LANGUAGE, type LanguageCode, type SourceLanguage } from '@/constants/languages';
+import { getWordSeparator } from '@/domain/text/wordSpacing';
 
 import { identifyLanguage } from './identifyLanguage';
-import { getWordSeparator, hasLetters } from './letters';
+import { hasLetters } from './letters';
 import { parseMessage, splitSentences, type Message } from './message';
 import { renderTemplate } from './placeholders';
 import { createSentenceCache, type SentenceCache } from './sentenceCache';

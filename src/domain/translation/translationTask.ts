@@ -12,8 +12,6 @@ import {
 } from './translateMessage';
 import { getTranslationFailure, type TranslationFailure } from './translationError';
 
-export type { TranslationRequest };
-
 /** Allows for loading both models and translating the longest message on a slow phone. */
 export const TRANSLATION_TIMEOUT_MS = 30_000;
 

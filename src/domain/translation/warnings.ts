@@ -1,11 +1,13 @@
-import { hasSameDigits } from './digits';
+import { UNSPACED_LETTER_RANGES } from '@/domain/text/wordSpacing';
+
 import { hasLetters } from './letters';
+import { hasSameNumbers } from './numbers';
 import type { Template } from './placeholders';
 
 export type TranslationWarning = 'digitsChanged' | 'unchanged';
 
-/** Four characters of Thai, kana or Han, the scripts that put no spaces between words. */
-const UNSPACED_WORDS_PATTERN = /[\u0E00-\u0E7F\u3040-\u30FF\u4E00-\u9FFF]{4}/;
+/** Without spaces to count, four characters are taken to be several words. */
+const UNSPACED_WORDS_PATTERN = new RegExp(`[${UNSPACED_LETTER_RANGES}]{4}`);
 
 function normalizeProse({ pieces }: Template): string {
   return pieces.join(' ').toLowerCase().replace(/\s+/g, ' ').trim();
@@ -20,5 +22,5 @@ export function findWarnings(source: Template, translation: Template): Translati
   const sourceProse = normalizeProse(source);
   const translatedProse = normalizeProse(translation);
   if (sourceProse === translatedProse) return hasSeveralWords(sourceProse) ? ['unchanged'] : [];
-  return hasSameDigits(sourceProse, translatedProse) ? [] : ['digitsChanged'];
+  return hasSameNumbers(sourceProse, translatedProse) ? [] : ['digitsChanged'];
 }

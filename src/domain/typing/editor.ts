@@ -1,7 +1,7 @@
 import type { Composer } from '../composers/composer';
 import { getComposer } from '../composers/getComposer';
 import type { KeyboardLayout } from '../layouts/keyboardLayout';
-import { getWordSeparator } from '../translation/letters';
+import { getWordSeparator } from '../text/wordSpacing';
 import { createComposition, type Composition } from './composition';
 import type { TextTarget } from './textTarget';
 import { createWordChecker } from './wordChecker';

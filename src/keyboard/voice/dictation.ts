@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LanguageCode } from '@/constants/languages';
-import { getWordSeparator } from '@/domain/translation/letters';
+import { getWordSeparator } from '@/domain/text/wordSpacing';
 import type {
   RecognitionOptions,
   Recognizer,
