@@ -24,10 +24,15 @@ const Word = memo(function Word({ onPressWord, ...word }: SliceProps): ReactElem
   );
 });
 
-const Chunk = memo(function Chunk({ onPressWord, ...chunk }: SliceProps): ReactElement[] {
-  return splitIntoWords(chunk).map((word) => (
-    <Word key={word.start} {...word} onPressWord={onPressWord} />
-  ));
+/** A text of its own, because React Native attaches all children of a changed view again. */
+const Chunk = memo(function Chunk({ onPressWord, ...chunk }: SliceProps): ReactElement {
+  return (
+    <Text>
+      {splitIntoWords(chunk).map((word) => (
+        <Word key={word.start} {...word} onPressWord={onPressWord} />
+      ))}
+    </Text>
+  );
 });
 
 const CARET = <View className="-mx-px h-[17px] w-0.5 translate-y-[3px] bg-accent" />;
@@ -56,10 +61,12 @@ export function BoxText({ box, label, placeholder, maxLineCount }: BoxTextProps)
 
   const pressWord = useCallback(
     (word: TextSlice): void => {
-      const end = word.start + word.text.trimEnd().length;
-      // A second tap on a word reaches its start.
-      const offset = end === box.store.getState().cursor ? word.start : end;
-      typing.finishWord(() => box.setCursor(offset));
+      typing.finishWord(() => {
+        const start = word.start < 0 ? box.getText().length + word.start : word.start;
+        const end = start + word.text.trimEnd().length;
+        // A second tap on a word reaches its start.
+        box.setCursor(end === box.store.getState().cursor ? start : end);
+      });
     },
     [box, typing],
   );
@@ -85,7 +92,9 @@ export function BoxText({ box, label, placeholder, maxLineCount }: BoxTextProps)
         <AppText variant="message" color={text ? 'foreground' : 'muted'} aria-hidden>
           {renderChunks({ text: text.slice(0, cursor), start: 0 })}
           {CARET}
-          {text ? renderChunks({ text: text.slice(cursor), start: cursor }) : placeholder}
+          {text
+            ? renderChunks({ text: text.slice(cursor), start: cursor - text.length })
+            : placeholder}
         </AppText>
       </Pressable>
     </ScrollView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,12 +17,16 @@ export function CandidateRow(): ReactElement {
   const { panel } = useKeyboardState();
   const candidates = useStore(typing.store, (state) => state.candidates);
   const isExpanded = panel?.type === 'candidates';
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A new list starts at its best candidate. Remounting the row for that would double its cost.
+  useEffect(() => scrollRef.current?.scrollTo({ x: 0, animated: false }), [candidates]);
 
   return (
     <>
       <ScrollView
-        // A new list starts at its best candidate.
-        key={candidates[0]?.text}
+        ref={scrollRef}
+        style={{ direction: 'ltr' }}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
