@@ -1,6 +1,5 @@
 import type { LanguageCode } from '@/constants/languages';
 
-import { createSpeller } from './createSpeller';
 import type { LetterRows } from './keyDistance';
 import type { Speller } from './speller';
 import { hasSuggestions } from './spellingLanguages';
@@ -15,6 +14,8 @@ export function getSpeller(languageCode: LanguageCode, letterRows: LetterRows): 
 
   const key = [languageCode, ...letterRows].join('\n');
   if (cachedSpeller?.key !== key) {
+    // Loaded with the first word list, so that the keyboard starts without it.
+    const { createSpeller }: typeof import('./createSpeller') = require('./createSpeller');
     const wordList = WORD_LIST_LOADERS[languageCode]();
     cachedSpeller = { key, speller: createSpeller(languageCode, wordList, letterRows) };
   }

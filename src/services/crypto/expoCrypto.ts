@@ -1,8 +1,14 @@
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-
 import type { Crypto } from './crypto';
 
+/** Loaded at first use, so that the keyboard starts without it. */
+function loadExpoCrypto(): typeof import('expo-crypto') {
+  return require('expo-crypto');
+}
+
 export const expoCrypto: Crypto = {
-  createId: randomUUID,
-  computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  createId: () => loadExpoCrypto().randomUUID(),
+  computeSha256(text) {
+    const { CryptoDigestAlgorithm, digestStringAsync } = loadExpoCrypto();
+    return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+  },
 };

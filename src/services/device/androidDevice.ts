@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { onHostAppFocus } from '../onHostAppFocus';
+import { loadExpoLinking } from '../loadExpoLinking';
 import type { Device } from './device';
 import { getEmojiVersionForApiLevel } from './emojiVersion';
 
@@ -12,7 +12,7 @@ export const androidDevice: Device = {
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   getEmojiVersion: () => getEmojiVersionForApiLevel(Number(Platform.Version)),
   async openUrl(url) {
-    await openURL(url);
+    await loadExpoLinking().openURL(url);
   },
   onHostAppFocus,
 };

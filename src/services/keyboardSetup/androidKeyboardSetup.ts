@@ -1,8 +1,7 @@
-import { sendIntent } from 'expo-linking';
-
 import type { KeyboardSetupModule } from '@modules/input-method/keyboardSetupModule';
 
 import { onHostAppFocus } from '../onHostAppFocus';
+import { loadExpoLinking } from '../loadExpoLinking';
 import type { KeyboardSetup } from './keyboardSetup';
 
 export function createAndroidKeyboardSetup(nativeModule: KeyboardSetupModule): KeyboardSetup {
@@ -14,7 +13,8 @@ export function createAndroidKeyboardSetup(nativeModule: KeyboardSetupModule): K
     // The picker is a dialog that does not pause the Activity. The window regains focus after the
     // picker and after system settings alike.
     onStatusChange: onHostAppFocus,
-    openKeyboardSettings: () => sendIntent('android.settings.INPUT_METHOD_SETTINGS'),
+    openKeyboardSettings: () =>
+      loadExpoLinking().sendIntent('android.settings.INPUT_METHOD_SETTINGS'),
     openKeyboardPicker: () => nativeModule.openKeyboardPicker(),
   };
 }
