@@ -10,11 +10,13 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   if (text.length <= maxLength) return false;
   if (text.length > maxLength * MAX_GRAPHEME_CODE_UNITS) return true;
 
-  const graphemes = splitGraphemes(text);
-  for (let graphemeCount = 0; graphemeCount <= maxLength; graphemeCount += 1) {
-    if (graphemes.next().done) return false;
+  let length = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    // Normalizing and drawing a run of combining marks takes quadratic time, so it counts in full.
+    length += grapheme.length > MAX_GRAPHEME_CODE_UNITS ? grapheme.length : 1;
+    if (length > maxLength) return true;
   }
-  return true;
+  return false;
 }
 
 /** Returns the first `maxLength` graphemes of `text` without segmenting the rest. */

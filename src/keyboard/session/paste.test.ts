@@ -26,12 +26,15 @@ test.each([
   expect(getResult()).toBe(expectedResult);
 });
 
-test('refuses a 1 MB run of combining marks, although it is one grapheme', async () => {
-  const { session, pasteText } = await startReceive();
-  await pasteText(`a${'\u0301'.repeat(500_000)}`);
+test.each([2000, 60_000, 500_000])(
+  'refuses one grapheme with %i combining marks',
+  async (markCount) => {
+    const { session, pasteText } = await startReceive();
+    await pasteText(`a${'\u0301'.repeat(markCount)}`);
 
-  expect(session.store.getState().banner).toBe('pasteTooLong');
-});
+    expect(session.store.getState().banner).toBe('pasteTooLong');
+  },
+);
 
 test('Backspace deletes a pasted CRLF whole', async () => {
   const { session, pasteText, typeKeys } = await startReceive();
