@@ -1,10 +1,9 @@
-import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { openErasableInstance, type Entry } from './erasableInstance';
-import { parseStoredJson } from './parseStoredJson';
+import { parseStoredJson, type Schema } from './parseStoredJson';
 import type { ReadonlyStore } from './readonlyStore';
 
 export interface CollectionStore<Item> extends ReadonlyStore<readonly Item[]> {
@@ -19,7 +18,7 @@ export interface CollectionStore<Item> extends ReadonlyStore<readonly Item[]> {
 
 export interface CollectionDefinition<Item> {
   name: string;
-  schema: z.ZodType<Item>;
+  schema: Schema<Item>;
   getKey(record: Item): string;
   compareRecords?(first: Item, second: Item): number;
 }

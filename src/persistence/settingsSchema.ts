@@ -1,13 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { VOICE_MAX_SECONDS, VOICE_SILENCE_MS } from '@/constants/limits';
 
-function createRangeSchema(range: {
-  min: number;
-  max: number;
-  default: number;
-}): z.ZodType<number> {
-  return z.int().min(range.min).max(range.max).catch(range.default);
+import type { Schema } from './parseStoredJson';
+
+function createRangeSchema(range: { min: number; max: number; default: number }): Schema<number> {
+  return z.number().int().min(range.min).max(range.max).catch(range.default);
 }
 
 export const settingsSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { LanguagePair } from '@/domain/pairs/languagePair';
 import type { Phrase, PhraseTranslation } from '@/domain/phrases/phrase';
@@ -38,7 +38,11 @@ function comparePositions(first: { position: number }, second: { position: numbe
 export function createStores(storage: KeyValueStorage): Stores {
   const instance = storage.openInstance('app');
 
-  const format = createValueStore(instance, 'format', z.object({ version: z.int().catch(0) }));
+  const format = createValueStore(
+    instance,
+    'format',
+    z.object({ version: z.number().int().safe().catch(0) }),
+  );
   if (format.getState().version === 0) format.applyChanges({ version: STORAGE_FORMAT_VERSION });
 
   return {

@@ -1,9 +1,8 @@
-import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueInstance } from '@/services/storage/keyValueStorage';
 
-import { parseStoredJson } from './parseStoredJson';
+import { parseStoredJson, type Schema } from './parseStoredJson';
 import type { ReadonlyStore } from './readonlyStore';
 
 export interface ValueStore<Value> extends ReadonlyStore<Value> {
@@ -17,7 +16,7 @@ export interface ValueStore<Value> extends ReadonlyStore<Value> {
 export function createValueStore<Value extends object>(
   instance: KeyValueInstance,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: Schema<Value>,
 ): ValueStore<Value> {
   const { setState, ...store } = createStore<Value>(
     () => parseStoredJson(instance.getString(key), schema) ?? schema.parse({}),
