@@ -2,7 +2,7 @@ import { BOUNDARY_CONTEXT_ID } from '@/domain/composers/conversion/searchLattice
 import {
   encodeConnectionCost,
   type ConnectionMatrix,
-} from '@/domain/composers/romaji/connectionMatrix';
+} from '@/domain/composers/conversion/connectionMatrix';
 
 import { readIpadicMatrix } from './ipadic';
 import { IPADIC_COST_SCALE } from './kanjiWordCost';

@@ -1,8 +1,12 @@
 import { createWordTable } from '@/domain/composers/conversion/dictionaryWord';
 import { createSortedTable, type SortedTable } from '@/domain/composers/conversion/sortedTable';
-import { getPinyinContextId } from '@/domain/composers/pinyin/pinyinContext';
 
 import { CHAT_WORDS, COLLOQUIAL_READINGS } from './chineseChatVocabulary';
+import {
+  createPinyinConnectionMatrix,
+  getPinyinContextId,
+  NEUTRAL_CONNECTION_COST,
+} from './pinyinContextModel';
 import { convertProbabilityToCost, readSubtitleProbabilities } from './subtitleFrequencies';
 import { writeGeneratedFile } from './writeGeneratedFile';
 
@@ -134,12 +138,13 @@ export function generatePinyinDictionary(): void {
     .sort(compareProbabilities);
   writeGeneratedFile('composers/pinyin.json', {
     syllables: [...new Set(words.flatMap((word) => word.reading.split("'")))],
+    connectionMatrix: createPinyinConnectionMatrix(),
     readingsByInitials: createInitialsTable(words),
     words: createWordTable(
       words.map(({ text, reading, probability }) => ({
         text,
         reading,
-        cost: convertProbabilityToCost(probability),
+        cost: convertProbabilityToCost(probability) - NEUTRAL_CONNECTION_COST,
         contextId: getPinyinContextId(text),
       })),
     ),

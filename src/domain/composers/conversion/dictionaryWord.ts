@@ -19,6 +19,15 @@ export interface LatticeWord extends DictionaryWord {
  */
 const NUMBER_OFFSET = 0x200;
 
+export function compareCosts(first: { cost: number }, second: { cost: number }): number {
+  return first.cost - second.cost;
+}
+
+/** For words that start at the same index. */
+export function compareLengthsThenCosts(first: LatticeWord, second: LatticeWord): number {
+  return second.endIndex - first.endIndex || compareCosts(first, second);
+}
+
 function formatWord({ text, cost, contextId }: DictionaryWord): string {
   return text + String.fromCharCode(NUMBER_OFFSET + Math.round(cost), NUMBER_OFFSET + contextId);
 }
@@ -28,7 +37,7 @@ export function createWordTable(
   words: readonly (DictionaryWord & { reading: string })[],
 ): SortedTable {
   const valuesByReading = new Map<string, string>();
-  for (const word of [...words].sort((first, second) => first.cost - second.cost)) {
+  for (const word of [...words].sort(compareCosts)) {
     const value = valuesByReading.get(word.reading);
     valuesByReading.set(word.reading, value ? `${value} ${formatWord(word)}` : formatWord(word));
   }

@@ -1,4 +1,4 @@
-import type { LatticeWord } from './dictionaryWord';
+import { compareCosts, type LatticeWord } from './dictionaryWord';
 
 /** The context before the first word and after the last one. */
 export const BOUNDARY_CONTEXT_ID = 0;
@@ -37,10 +37,6 @@ const ROOT_PATH: Path = {
   previous: null,
 };
 const MAX_COMPLETE_PATH_COUNT = 8;
-
-export function compareCosts(first: { cost: number }, second: { cost: number }): number {
-  return first.cost - second.cost;
-}
 
 /** `paths` must be sorted by cost. */
 function extendBestPath({ getConnectionCost }: Lattice, paths: Path[], word: LatticeWord): Path {

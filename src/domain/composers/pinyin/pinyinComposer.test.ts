@@ -32,6 +32,15 @@ describe('sentences', () => {
   });
 });
 
+describe('homophones that the neighboring word class decides', () => {
+  expectFirstCandidates({
+    jintiantaileile: '今天太累了',
+    bangwomailiangpingshui: '帮我买两瓶水',
+    tapaodehenkuai: '他跑得很快',
+    youshenmeshima: '有什么事吗',
+  });
+});
+
 describe('incomplete syllables and initials', () => {
   expectFirstCandidates({
     zhongg: '中国',

@@ -1,22 +1,26 @@
+import dictionary from '@/generated/composers/pinyin.json';
+
 import type { Candidate, Composer } from '../composer';
-import type { LatticeWord } from '../conversion/dictionaryWord';
-import { compareCosts, searchLattice, selectCloseTexts } from '../conversion/searchLattice';
+import { createConnectionCostReader } from '../conversion/connectionMatrix';
+import { compareLengthsThenCosts } from '../conversion/dictionaryWord';
+import { searchLattice, selectCloseTexts } from '../conversion/searchLattice';
 import { selectCandidates } from '../conversion/selectCandidates';
 import { findPinyinWords } from './findPinyinWords';
-import { getPinyinConnectionCost } from './pinyinContext';
 import { tokenizePinyin } from './pinyinTokens';
 
 /** Bounds the time of one lookup. Later syllables stay in `remainingInput`. */
 const MAX_SYLLABLE_COUNT = 20;
 const MAX_LETTER_COUNT = MAX_SYLLABLE_COUNT * 6;
 /** The number of homophones that are tried inside a sentence. */
-const MAX_HOMOPHONE_COUNT = 2;
+const MAX_HOMOPHONE_COUNT = 4;
 /** Keeps the best candidate the same when the caller asks for only one. */
 const MIN_FIRST_WORD_COUNT = 9;
 const BEAM_WIDTH = 2;
 const MAX_SENTENCE_COUNT = 2;
 /** A second sentence is offered only if its cost is this close to that of the best. */
 const SENTENCE_COST_MARGIN = 12;
+
+const getConnectionCost = createConnectionCostReader(dictionary.connectionMatrix);
 
 /** Returns the part of `input` that one lookup converts. */
 function getConvertedInput(input: string): string {
@@ -29,10 +33,6 @@ function getConvertedInput(input: string): string {
   return letters.slice(0, endIndex);
 }
 
-function compareLengthsThenCosts(first: LatticeWord, second: LatticeWord): number {
-  return second.endIndex - first.endIndex || compareCosts(first, second);
-}
-
 function getCandidates(input: string, maxCount: number): Candidate[] {
   if (input === '') return [];
   const convertedInput = getConvertedInput(input);
@@ -42,7 +42,7 @@ function getCandidates(input: string, maxCount: number): Candidate[] {
   const { sentences, bestWords } = searchLattice({
     length: convertedInput.length,
     beamWidth: BEAM_WIDTH,
-    getConnectionCost: getPinyinConnectionCost,
+    getConnectionCost,
     findWords: (startIndex) =>
       startIndex === 0
         ? firstWords

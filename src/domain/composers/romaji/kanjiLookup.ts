@@ -2,15 +2,19 @@ import { toRomaji } from 'wanakana';
 
 import dictionary from '@/generated/composers/kanji.json';
 
-import { parseWords, type LatticeWord } from '../conversion/dictionaryWord';
+import { createConnectionCostReader } from '../conversion/connectionMatrix';
+import {
+  compareCosts,
+  compareLengthsThenCosts,
+  parseWords,
+  type LatticeWord,
+} from '../conversion/dictionaryWord';
 import {
   BOUNDARY_CONTEXT_ID,
-  compareCosts,
   searchLattice,
   type LatticeResult,
 } from '../conversion/searchLattice';
 import { findTableRows, findTableValue } from '../conversion/sortedTable';
-import { createConnectionCostReader } from './connectionMatrix';
 import { splitPendingLetters } from './convertRomaji';
 
 const BEAM_WIDTH = 8;
@@ -57,9 +61,7 @@ export function findLeadingWords(kana: string, maxCount: number): LatticeWord[] 
       getConnectionCost(BOUNDARY_CONTEXT_ID, word.contextId) +
       getConnectionCost(word.contextId, BOUNDARY_CONTEXT_ID);
   }
-  return words.sort(
-    (first, second) => second.endIndex - first.endIndex || compareCosts(first, second),
-  );
+  return words.sort(compareLengthsThenCosts);
 }
 
 /** Returns frequent words that continue `composingText`, which may end in the letters of a syllable. */
