@@ -81,7 +81,13 @@ describe('capitals', () => {
 });
 
 describe('foreign words', () => {
-  expectCompositions({ google: 'google', facebook: 'facebook', windows: 'windows' });
+  expectCompositions({
+    google: 'google',
+    facebook: 'facebook',
+    windows: 'windows',
+    text: 'text',
+    mark: 'mark',
+  });
 });
 
 test.each([

@@ -7,6 +7,9 @@ const MAX_INPUT_LENGTH = 24;
 const VOWEL_MARK = /[ăâêôơư]/;
 /** Before another letter, a horn on either vowel of uo stands for both. */
 const SINGLE_HORN_PAIR = /(?:ưo|(?<!q)uơ)(?=.)/;
+/** A syllable that ends in a stop consonant takes only the acute accent or the dot below. */
+const STOP_CODA = /(?:[ckpt]|ch)$/;
+const NON_STOP_TONE_MARK = /[\u0300\u0303\u0309]/;
 const MARK_KEYS: Readonly<Record<string, string>> = {
   ă: 'w',
   â: 'a',
@@ -28,8 +31,9 @@ function composeWord(input: string): string {
 
   const letters = state.letters.replace(SINGLE_HORN_PAIR, 'ươ');
   const hasMarks = state.toneMark !== '' || VOWEL_MARK.test(letters);
-  // A foreign word such as "google" keeps the keys that were read as marks.
-  if (hasMarks && !isValidSyllable(letters)) return input;
+  const hasInvalidTone = STOP_CODA.test(letters) && NON_STOP_TONE_MARK.test(state.toneMark);
+  // A foreign word such as "google" or "text" keeps the keys that were read as marks.
+  if (hasInvalidTone || (hasMarks && !isValidSyllable(letters))) return input;
 
   const toneIndex = getToneIndex(letters);
   return [...letters]
