@@ -3,7 +3,7 @@ import { LANGUAGE_CODES, UI_LANGUAGES, type LanguageCode } from '@/constants/lan
 import { writeGeneratedFile } from './writeGeneratedFile';
 
 /** CLDR files Tagalog under its standardized form, Filipino. */
-export function getCldrLocale(languageCode: LanguageCode): string {
+function getCldrLocale(languageCode: LanguageCode): string {
   return languageCode === 'tl' ? 'fil' : languageCode;
 }
 

@@ -1,5 +1,6 @@
 import { convertToHiragana } from '../text/kana';
 import { normalizeSearchText } from '../text/searchText';
+import { UNSPACED_LETTER_RANGES } from '../text/wordSpacing';
 import { RECORD_SEPARATOR, TERM_SEPARATOR, type Emoji, type KeywordLanguage } from './emoji';
 import { getKeywordLanguage, loadKeywordRecords } from './emojiKeywords';
 
@@ -16,7 +17,7 @@ const POPULARITY_SCORES: ReadonlyMap<string, number> = new Map(
 
 const SCORES = { wholeName: 12, wholeKeyword: 8, wholeWord: 7, prefix: 3, infix: 1, inName: 1.5 };
 /** Han and kana are written without spaces, so a match may start anywhere in a keyword. */
-const UNSPACED_SCRIPT = /[\u3040-\u9fff]/;
+const UNSPACED_SCRIPT = new RegExp(`[${UNSPACED_LETTER_RANGES}]`);
 /** A word of both languages, such as Spanish "pan", has its local meaning first. */
 const LOCAL_LANGUAGE_WEIGHT = 1.1;
 
@@ -46,12 +47,14 @@ function isWordBoundary(character: string | undefined): boolean {
 }
 
 function scoreOccurrence(record: string, term: string, index: number): number {
-  const before = record[index - 1];
-  const after = record[index + term.length];
-  if (before === TERM_SEPARATOR && after === TERM_SEPARATOR) {
+  const previousCharacter = record[index - 1];
+  const nextCharacter = record[index + term.length];
+  if (previousCharacter === TERM_SEPARATOR && nextCharacter === TERM_SEPARATOR) {
     return index === 1 ? SCORES.wholeName : SCORES.wholeKeyword;
   }
-  if (isWordBoundary(before)) return isWordBoundary(after) ? SCORES.wholeWord : SCORES.prefix;
+  if (isWordBoundary(previousCharacter)) {
+    return isWordBoundary(nextCharacter) ? SCORES.wholeWord : SCORES.prefix;
+  }
   return UNSPACED_SCRIPT.test(term) ? SCORES.infix : 0;
 }
 

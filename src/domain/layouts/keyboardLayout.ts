@@ -7,7 +7,7 @@ export type KeyList = string;
 /** Maps the text of a key to its long-press alternates, the most likely first. */
 export type AlternateMap = Readonly<Record<string, KeyList>>;
 
-/** Where the letters are. Several languages can share an arrangement. */
+/** The positions of the letters. Several languages can share an arrangement. */
 export interface Arrangement {
   /** Stored in the settings, so it must not change. */
   id: string;

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { Pressable, Text, View, type PressableProps } from 'react-native';
 
 import type { EmojiChoice } from '@/domain/emoji/emojiHistory';
+import { LONG_PRESS_MS } from '@/domain/layouts/touch/touchTracker';
 
 import type { EmojiPicker } from './useEmojiPicker';
-
-const LONG_PRESS_DELAY_MS = 350;
 
 interface EmojiCellProps extends Omit<PressableProps, 'children' | 'style'> {
   choice: EmojiChoice;
@@ -28,7 +27,7 @@ export function EmojiCell({
       aria-label={picker.getLabel(choice)}
       className={`h-full items-center justify-center rounded-lg active:bg-letter-key ${isSelected ? 'bg-primary' : ''}`}
       style={{ width }}
-      delayLongPress={LONG_PRESS_DELAY_MS}
+      delayLongPress={LONG_PRESS_MS}
       onPress={() => picker.pickEmoji(choice)}
       {...pressableProps}
     >

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { EMOJI_CELL_SIZE } from '@/domain/emoji/emojiGrid';
 import type { EmojiChoice } from '@/domain/emoji/emojiHistory';
+import { clamp } from '@/domain/layouts/touch/gridGeometry';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { EmojiCell } from './EmojiCell';
@@ -35,7 +36,7 @@ export function SkinTonePopup({
   const choices = [emoji.text, ...emoji.skinVariants].map((text) => ({ emoji, text }));
   const popupWidth = choices.length * EMOJI_CELL_SIZE + 2 * POPUP_PADDING;
   const position = {
-    start: Math.max(0, Math.min(target.centerOffset - popupWidth / 2, panelWidth - popupWidth)),
+    start: clamp(target.centerOffset - popupWidth / 2, 0, panelWidth - popupWidth),
     top: Math.max(0, target.topOffset - POPUP_HEIGHT),
   };
   return (
