@@ -205,6 +205,21 @@ test.describe('phrases', () => {
       .toContainEqual({ text: 'I am on my way', category: 'Greetings' });
   });
 
+  for (const category of ['', 'Trip 0']) {
+    test(`a long list scrolls to a phrase added to the category "${category}"`, async ({
+      page,
+    }) => {
+      await openHostApp(page, '/phrases', { phrases: createPhrases(120) });
+      await getButton(page, 'New phrase').click();
+      await getPhraseField(page).fill('See you at nine');
+      await getTopSheet(page).getByRole('textbox', { name: 'Category' }).fill(category);
+
+      await clickSheetButton(page, 'Save');
+
+      await expect(getButton(page, 'See you at nine')).toBeInViewport({ ratio: 1 });
+    });
+  }
+
   test('of 1,000 phrases, only those near the viewport are translated', async ({ page }) => {
     await openHostApp(page, '/phrases', { purchaseState: 'active', phrases: createPhrases(1000) });
 

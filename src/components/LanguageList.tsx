@@ -48,11 +48,14 @@ export function LanguageList({
         ...missingLanguages,
       ];
 
-  function getSubtitle(language: SourceLanguage): string {
+  function getSubtitle(language: SourceLanguage): string | undefined {
     if (language === 'auto') return t('common.autoDetectHint');
     const nativeName = getNativeName(language);
-    if (missingLanguages.includes(language)) return nativeName;
-    return t('common.languageOnPhone', { nativeName });
+    const repeatsTitle = nativeName === getLanguageName(language);
+    if (missingLanguages.includes(language)) return repeatsTitle ? undefined : nativeName;
+    return repeatsTitle
+      ? t('models.section.downloaded')
+      : t('common.languageOnPhone', { nativeName });
   }
 
   return (

@@ -35,6 +35,7 @@ export function LanguageSearchField({
         selectionColor={colors.accent}
         value={query}
         onChangeText={onChangeQuery}
+        maxFontSizeMultiplier={1.6}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ColorToken } from '@/styles/colors';
 
 import { AppText } from './AppText';
@@ -14,8 +15,6 @@ export interface NoticeProps {
   title: string;
   detail?: string;
   action?: { label: string; onPress(): void; disabled?: boolean };
-  /** Puts the action under the text, for large font scales. */
-  isStacked?: boolean;
   className?: string;
 }
 
@@ -26,9 +25,9 @@ export function Notice({
   title,
   detail,
   action,
-  isStacked = false,
   className = 'min-h-[58px] rounded-2xl bg-card px-4 py-2',
 }: NoticeProps): ReactElement {
+  const isStacked = useHasLargeText();
   useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
     <View className={`flex-row items-center gap-2.5 ${className}`}>

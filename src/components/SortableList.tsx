@@ -7,6 +7,8 @@ import ReorderableList, {
   type ReorderableListProps,
 } from 'react-native-reorderable-list';
 
+import { useScrollToAddedRow } from '@/hooks/useScrollToAddedRow';
+
 import { CardSegment } from './Card';
 import { Icon } from './Icon';
 
@@ -15,6 +17,7 @@ const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 const CONTENT_STYLE = { paddingBottom: 24 };
 
 interface SortableListProps<Item> extends Omit<ReorderableListProps<Item>, 'onReorder'> {
+  keyExtractor(item: Item): string;
   onMoveItem(fromIndex: number, toIndex: number): void;
 }
 
@@ -25,6 +28,7 @@ export function SortableList<Item>({
 }: SortableListProps<Item>): ReactElement {
   // Rows return to their slots only on a render, and a refused move does not change `data`.
   const [dropCount, countDrop] = useReducer((count: number) => count + 1, 0);
+  const scrollProps = useScrollToAddedRow(listProps.data, listProps.keyExtractor);
   return (
     <ReorderableList
       shouldUpdateActiveItem
@@ -37,6 +41,7 @@ export function SortableList<Item>({
         countDrop();
         onMoveItem(from, to);
       }}
+      {...scrollProps}
       {...listProps}
     />
   );

@@ -1,8 +1,12 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { MaxFontScaleContext } from '@/components/AppText';
 
 /** From this font scale, a button beside a text leaves too little width for whole words. */
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  const maxFontScale = useContext(MaxFontScaleContext) || Infinity;
+  return Math.min(useWindowDimensions().fontScale, maxFontScale) >= MIN_LARGE_FONT_SCALE;
 }

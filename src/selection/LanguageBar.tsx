@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import type { SourceLanguage } from '@/constants/languages';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 
 import type { PairSide } from './languageChoice';
@@ -30,7 +31,7 @@ function LanguageButton({
     <Pressable
       role="button"
       aria-label={t(`selection.${side}Label`, { language: name })}
-      className="min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-full bg-tint px-3 active:opacity-70"
+      className="min-h-11 flex-row items-center justify-center gap-1 rounded-full bg-tint px-3 active:opacity-70"
       onPress={() => onOpenPicker(side)}
     >
       {isIdentified && <Icon name="sparkles" size={12} color="link" />}
@@ -44,24 +45,35 @@ function LanguageButton({
 
 export function LanguageBar({ viewModel }: { viewModel: SelectionViewModel }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { languages, textLanguage, openPicker } = viewModel;
+  const sourceButton = (
+    <LanguageButton
+      side="source"
+      language={textLanguage ?? 'auto'}
+      isIdentified={languages.sourceLang === 'auto' && textLanguage !== undefined}
+      onOpenPicker={openPicker}
+    />
+  );
+  const targetButton = (
+    <LanguageButton side="target" language={languages.targetLang} onOpenPicker={openPicker} />
+  );
+
   return (
     <View className="-me-2.5 mb-3 flex-row items-center">
-      <LanguageButton
-        side="source"
-        language={textLanguage ?? 'auto'}
-        isIdentified={languages.sourceLang === 'auto' && textLanguage !== undefined}
-        onOpenPicker={openPicker}
-      />
+      <View className="flex-1 gap-1.5">
+        {sourceButton}
+        {hasLargeText && targetButton}
+      </View>
       <IconButton
-        icon="swap-horizontal-outline"
+        icon={hasLargeText ? 'swap-vertical-outline' : 'swap-horizontal-outline'}
         color="link"
         iconSize={20}
         label={t('selection.swap')}
         disabled={!viewModel.canSwap}
         onPress={viewModel.swapDirection}
       />
-      <LanguageButton side="target" language={languages.targetLang} onOpenPicker={openPicker} />
+      {!hasLargeText && <View className="flex-1">{targetButton}</View>}
       <IconButton
         icon="close"
         color="muted"

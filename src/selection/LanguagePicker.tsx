@@ -73,7 +73,9 @@ export function LanguagePicker({ side, viewModel }: LanguagePickerProps): ReactE
           {title}
         </AppText>
       </View>
-      {hasDetectionFailed && <Notice icon="help-circle-outline" {...describeFailure(failure)} />}
+      {query === '' && hasDetectionFailed && (
+        <Notice icon="help-circle-outline" {...describeFailure(failure)} />
+      )}
       {query === '' && <SavedPairs viewModel={viewModel} />}
       <LanguageSearchField
         query={query}

@@ -9,7 +9,6 @@ import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { TabScreen } from '@/components/TabScreen';
 import { TileGrid } from '@/components/TileGrid';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { ProRow } from '../upgrade/ProRow';
 import { LinkTile } from './LinkTile';
@@ -19,7 +18,6 @@ import { useHomeViewModel } from './useHomeViewModel';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const home = useHomeViewModel();
 
   return (
@@ -44,10 +42,10 @@ export function HomeScreen(): ReactElement {
           onSwap={home.swapActivePair}
         />
         {home.notices.map((notice) => (
-          <Notice key={notice.icon} {...notice} isStacked={hasLargeText} />
+          <Notice key={notice.icon} {...notice} />
         ))}
         <TestField text={home.testText} onChangeText={home.setTestText} />
-        <TileGrid minTileWidth={144} columnCounts={[3, 2]}>
+        <TileGrid minTileWidth={160} columnCounts={[3, 2]}>
           {home.links.map((link) => (
             <LinkTile key={link.icon} {...link} />
           ))}

@@ -10,6 +10,7 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Spinner } from '@/components/Spinner';
 import { BUILT_IN_LANGUAGE, type LanguageCode } from '@/constants/languages';
 import type { LanguageModel } from '@/domain/models/languageModel';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 
 interface ModelRowProps {
@@ -30,51 +31,46 @@ function ModelAction({
 }: ModelRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguageNames().getLanguageName(langCode);
-  const downloadLabel = t('models.downloadLanguage', { language });
-  const downloadProps = { disabled: isOffline, onPress: () => onDownload([langCode]) };
+  const hasLargeText = useHasLargeText();
 
   if (langCode === BUILT_IN_LANGUAGE) return <Icon name="checkmark-circle" color="success" />;
-  switch (state) {
-    case 'downloading':
-      return <Spinner aria-label={t('models.downloading')} />;
-    case 'downloaded':
-      return (
-        <IconButton
-          icon="trash-outline"
-          color="muted"
-          className="-me-[11px]"
-          label={t('models.deleteLanguage', { language })}
-          onPress={() => onDelete(langCode)}
-        />
-      );
-    case 'failed':
-      return (
-        <Button
-          {...downloadProps}
-          variant="secondary"
-          size="small"
-          label={t('common.retry')}
-          aria-label={t('models.retryLanguage', { language })}
-        />
-      );
-    case 'notDownloaded':
-      return isRequested ? (
-        <Button
-          {...downloadProps}
-          size="small"
-          label={t('common.download')}
-          aria-label={downloadLabel}
-        />
-      ) : (
-        <IconButton
-          {...downloadProps}
-          icon="cloud-download-outline"
-          color="link"
-          className="-me-[11px]"
-          label={downloadLabel}
-        />
-      );
+  if (state === 'downloading') return <Spinner aria-label={t('models.downloading')} />;
+  if (state === 'downloaded') {
+    return (
+      <IconButton
+        icon="trash-outline"
+        color="muted"
+        className="-me-[11px]"
+        label={t('models.deleteLanguage', { language })}
+        onPress={() => onDelete(langCode)}
+      />
+    );
   }
+
+  const hasFailed = state === 'failed';
+  const label = t(hasFailed ? 'models.retryLanguage' : 'models.downloadLanguage', { language });
+  const downloadProps = { disabled: isOffline, onPress: () => onDownload([langCode]) };
+  if ((hasFailed || isRequested) && !hasLargeText) {
+    return (
+      <Button
+        {...downloadProps}
+        size="small"
+        variant={hasFailed ? 'secondary' : 'primary'}
+        label={t(hasFailed ? 'common.retry' : 'common.download')}
+        aria-label={label}
+      />
+    );
+  }
+  return (
+    <IconButton
+      {...downloadProps}
+      isFilled={isRequested}
+      icon={hasFailed ? 'refresh' : 'cloud-download-outline'}
+      color="link"
+      className={isRequested ? '' : '-me-[11px]'}
+      label={label}
+    />
+  );
 }
 
 export const ModelRow = memo(function ModelRow(props: ModelRowProps): ReactElement {

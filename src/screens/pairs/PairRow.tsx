@@ -7,6 +7,7 @@ import { LanguageTile } from '@/components/LanguageTile';
 import { ListRow } from '@/components/ListRow';
 import { DragHandle, SortableRow } from '@/components/SortableList';
 import type { PairReadiness } from '@/domain/pairs/pairReadiness';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import type { ColorToken } from '@/styles/colors';
 
@@ -33,12 +34,18 @@ interface PairRowProps {
 export function PairRow({ item, index, viewModel }: PairRowProps): ReactElement {
   const { t } = useTranslation();
   const { getPairName, getPairLabel } = useLanguageNames();
+  const hasLargeText = useHasLargeText();
   const { pair, isActive, isLocked, readiness } = item;
   const { items, canReorder, form } = viewModel;
   const pairLabel = getPairLabel(pair);
   const status = isLocked
     ? t('pairs.status.locked')
     : t(`pairs.${isActive ? 'activeStatus' : 'status'}.${readiness}`);
+  const tile = isLocked ? (
+    <IconTile icon="lock-closed-outline" color="muted" />
+  ) : (
+    <LanguageTile language={pair.targetLang} isFilled={isActive} />
+  );
 
   return (
     <SortableRow isFirst={index === 0} isLast={index === items.length - 1}>
@@ -51,13 +58,7 @@ export function PairRow({ item, index, viewModel }: PairRowProps): ReactElement 
         titleColor={isLocked ? 'muted' : 'foreground'}
         subtitle={status}
         subtitleColor={getStatusColor(item)}
-        leading={
-          isLocked ? (
-            <IconTile icon="lock-closed-outline" color="muted" />
-          ) : (
-            <LanguageTile language={pair.targetLang} isFilled={isActive} />
-          )
-        }
+        leading={!hasLargeText && tile}
         onPress={() => viewModel.selectPair(item)}
       />
       <IconButton

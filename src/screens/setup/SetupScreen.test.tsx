@@ -38,6 +38,17 @@ test('shows a message if the system settings do not open', async () => {
   expect(screen.getByText(/Couldn’t open Android’s settings/)).toBeOnTheScreen();
 });
 
+test.each(['English, On this phone', 'Afrikaans', 'Albanian, Shqip'])(
+  'the picker adds a native name only if it differs, as in "%s"',
+  async (label) => {
+    await renderHostApp('/setup', { isFreshInstall: true });
+
+    await pressControl('Choose');
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
 test('shows a download in progress', async () => {
   const { services } = await renderHostApp('/setup', { isFreshInstall: true });
   services.translator.downloadDelayMs = 60_000;

@@ -6,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Notice, type NoticeProps } from '@/components/Notice';
 import { navigateBack } from '@/components/Screen';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { UpgradeStatus } from './upgradeStatus';
 import type { UpgradeViewModel } from './useUpgradeViewModel';
@@ -27,7 +26,6 @@ const STATUS_ICONS: Record<Exclude<UpgradeStatus, 'ready'>, StatusIcon> = {
 /** The result state, directly above the buttons that cause it. */
 export function PurchaseActions({ upgrade }: { upgrade: UpgradeViewModel }): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const { status, runningAction } = upgrade;
   const retryAction = { label: t('common.retry'), onPress: upgrade.retryConnection };
 
@@ -38,7 +36,7 @@ export function PurchaseActions({ upgrade }: { upgrade: UpgradeViewModel }): Rea
           {...STATUS_ICONS[status]}
           title={t(`upgrade.status.${status}.title`)}
           detail={t(`upgrade.status.${status}.detail`)}
-          isStacked={hasLargeText}
+
           action={upgrade.canRetry ? retryAction : undefined}
           className="mb-3 rounded-2xl border border-border bg-surface px-4 py-2"
         />
