@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { expect, openHostApp, test } from './support/preview';
+import { expect, getAppControl, openHostApp, test } from './support/preview';
 
 const ROUTES = [
   '/',
@@ -15,19 +13,15 @@ const ROUTES = [
   '/licenses',
 ];
 
-function getControl(page: Page, name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  return page.getByTestId('app-content').getByRole(role, { name, exact: true });
-}
-
 test('setup leads from a fresh install to Home', async ({ page }) => {
   await openHostApp(page, '/', { isFreshInstall: true });
 
-  await getControl(page, 'Enable').click();
-  await getControl(page, 'Switch').click();
-  await getControl(page, 'Choose').click();
+  await getAppControl(page, 'Enable').click();
+  await getAppControl(page, 'Switch').click();
+  await getAppControl(page, 'Choose').click();
   await page.getByRole('dialog').getByRole('textbox').fill('espa');
-  await getControl(page, /^Spanish/, 'radio').click();
-  await getControl(page, 'Continue').click();
+  await getAppControl(page, /^Spanish/, 'radio').click();
+  await getAppControl(page, 'Continue').click();
 
   await expect(page.getByText('No saved pairs')).toBeVisible();
 });
@@ -35,20 +29,20 @@ test('setup leads from a fresh install to Home', async ({ page }) => {
 test('closing a deep link before setup leads to setup', async ({ page }) => {
   await openHostApp(page, '/upgrade', { isFreshInstall: true });
 
-  await getControl(page, 'Close').click();
+  await getAppControl(page, 'Close').click();
 
-  await expect(getControl(page, 'Finish later')).toBeVisible();
+  await expect(getAppControl(page, 'Finish later')).toBeVisible();
 });
 
 test('a purchase from a locked theme unlocks it', async ({ page }) => {
   await openHostApp(page, '/themes');
 
-  await getControl(page, 'Ocean, needs Pro', 'radio').click();
-  await getControl(page, /^Buy/).click();
-  await getControl(page, 'Done').click();
-  await getControl(page, 'Ocean', 'radio').click();
+  await getAppControl(page, 'Ocean, needs Pro', 'radio').click();
+  await getAppControl(page, /^Buy/).click();
+  await getAppControl(page, 'Done').click();
+  await getAppControl(page, 'Ocean', 'radio').click();
 
-  await expect(getControl(page, 'Ocean', 'radio')).toBeChecked();
+  await expect(getAppControl(page, 'Ocean', 'radio')).toBeChecked();
 });
 
 test('dragging a slider to its end saves the maximum', async ({ page }) => {
@@ -67,12 +61,12 @@ test('dragging a slider to its end saves the maximum', async ({ page }) => {
 
 test('the confirmation sheet of Privacy opens again after Cancel', async ({ page }) => {
   await openHostApp(page, '/privacy');
-  await getControl(page, 'Clear phrase cache and settings').click();
-  await getControl(page, 'Cancel').click();
+  await getAppControl(page, 'Clear phrase cache and settings').click();
+  await getAppControl(page, 'Cancel').click();
   await expect(page.getByText('Clear cache and settings?')).toBeHidden();
 
-  await getControl(page, 'Clear phrase cache and settings').click();
-  await getControl(page, 'Clear').click();
+  await getAppControl(page, 'Clear phrase cache and settings').click();
+  await getAppControl(page, 'Clear').click();
 
   await expect(page.getByText('Phrase cache and settings cleared.')).toBeVisible();
 });
@@ -80,11 +74,11 @@ test('the confirmation sheet of Privacy opens again after Cancel', async ({ page
 test('choosing a layout closes its sheet and updates the row', async ({ page }) => {
   await openHostApp(page, '/keyboard-settings');
 
-  await getControl(page, 'English, QWERTY').click();
-  await getControl(page, 'Colemak', 'radio').click();
+  await getAppControl(page, 'English, QWERTY').click();
+  await getAppControl(page, 'Colemak', 'radio').click();
 
   await expect(page.getByText('English layout')).toBeHidden();
-  await expect(getControl(page, 'English, Colemak')).toBeVisible();
+  await expect(getAppControl(page, 'English, Colemak')).toBeVisible();
 });
 
 for (const route of ROUTES) {

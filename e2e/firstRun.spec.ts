@@ -1,20 +1,18 @@
 import { pressButton, typeText } from './support/keyboard';
-import { expect, openHostApp, test } from './support/preview';
+import { expect, getAppControl, openHostApp, test } from './support/preview';
 
 test('a new user goes from a fresh install to a sent translation', async ({ page }) => {
-  const pressAppButton = (name: string | RegExp) =>
-    page.getByTestId('app-content').getByRole('button', { name, exact: true }).click();
   const pickSpanish = async () => {
     await page.getByRole('dialog').last().getByRole('textbox').fill('espa');
     await page.getByRole('radio', { name: /^Spanish/ }).click();
   };
   await openHostApp(page, '/', { isFreshInstall: true });
 
-  await pressAppButton('Enable');
-  await pressAppButton('Switch');
-  await pressAppButton('Choose');
+  await getAppControl(page, 'Enable').click();
+  await getAppControl(page, 'Switch').click();
+  await getAppControl(page, 'Choose').click();
   await pickSpanish();
-  await pressAppButton('Continue');
+  await getAppControl(page, 'Continue').click();
   await expect(page.getByText('No saved pairs')).toBeVisible();
 
   await page.getByTestId('pane-chat').click();

@@ -7,12 +7,11 @@ import {
   createPhrases,
   dragVertically,
   expectSheetCount,
-  getButton,
   getTopSheet,
   SAMPLE_PHRASES,
   THREE_PAIRS,
 } from './support/lists';
-import { expect, openHostApp, test } from './support/preview';
+import { expect, getAppControl, openHostApp, test } from './support/preview';
 
 const ROW_HEIGHT = 59;
 
@@ -54,18 +53,18 @@ test.describe('sheets', () => {
   for (const [name, dismissSheet] of Object.entries(DISMISSALS)) {
     test(`a sheet closes by ${name} and opens again`, async ({ page }) => {
       await openHostApp(page, '/pairs', THREE_PAIRS);
-      await getButton(page, 'Add pair').click();
+      await getAppControl(page, 'Add pair').click();
 
       await dismissSheet(page);
       await expectSheetCount(page, 0);
-      await getButton(page, 'Add pair').click();
+      await getAppControl(page, 'Add pair').click();
 
-      await expect(getButton(page, 'Save')).toBeInViewport();
+      await expect(getAppControl(page, 'Save')).toBeInViewport();
     });
 
     test(`typed text survives a dismissal by ${name}`, async ({ page }) => {
       await openHostApp(page, '/phrases');
-      await getButton(page, 'New phrase').click();
+      await getAppControl(page, 'New phrase').click();
       await getPhraseField(page).fill('See you at nine');
 
       await dismissSheet(page);
@@ -84,12 +83,12 @@ test.describe('sheets', () => {
     await DISMISSALS['the backdrop'](page);
 
     await expectSheetCount(page, 1);
-    await expect(getButton(page, 'Save')).toBeInViewport();
+    await expect(getAppControl(page, 'Save')).toBeInViewport();
   });
 
   test('confirming in a stacked sheet closes both', async ({ page }) => {
     await openHostApp(page, '/pairs', THREE_PAIRS);
-    await getButton(page, 'Edit English to Japanese').click();
+    await getAppControl(page, 'Edit English to Japanese').click();
     await clickSheetButton(page, 'Delete pair');
 
     await clickSheetButton(page, 'Delete');
@@ -101,30 +100,30 @@ test.describe('sheets', () => {
   test('the field of a new phrase takes the focus', async ({ page }) => {
     await openHostApp(page, '/phrases');
 
-    await getButton(page, 'New phrase').click();
+    await getAppControl(page, 'New phrase').click();
 
     await expect(getPhraseField(page)).toBeFocused();
   });
 
   test('a sheet stays usable after rotation', async ({ page }) => {
     await openHostApp(page, '/phrases');
-    await getButton(page, 'New phrase').click();
+    await getAppControl(page, 'New phrase').click();
     await getPhraseField(page).fill('See you at nine');
-    await getButton(page, 'Save').hover();
+    await getAppControl(page, 'Save').hover();
 
     await page.setViewportSize({ width: 740, height: 360 });
     await expect(getTopSheet(page).getByRole('textbox', { name: 'Category' })).toBeInViewport();
     await clickSheetButton(page, 'Save');
 
-    await expect(getButton(page, 'See you at nine')).toBeVisible();
+    await expect(getAppControl(page, 'See you at nine')).toBeVisible();
   });
 
   test('a double tap on Save adds one phrase', async ({ page }) => {
     await openHostApp(page, '/phrases');
-    await getButton(page, 'New phrase').click();
+    await getAppControl(page, 'New phrase').click();
     await getPhraseField(page).pressSequentially('See you at nine');
 
-    await getButton(page, 'Save').dblclick();
+    await getAppControl(page, 'Save').dblclick();
 
     await expectSheetCount(page, 0);
     expect(await getPhrases(page)).toEqual([{ text: 'See you at nine', category: '' }]);
@@ -148,7 +147,11 @@ test.describe('pairs', () => {
   test('dragging reorders the pairs', async ({ page }) => {
     await openHostApp(page, '/pairs', THREE_PAIRS);
 
-    await dragVertically(page, getButton(page, 'Reorder English to Spanish'), 2 * ROW_HEIGHT - 9);
+    await dragVertically(
+      page,
+      getAppControl(page, 'Reorder English to Spanish'),
+      2 * ROW_HEIGHT - 9,
+    );
     await page.mouse.up();
 
     await expect.poll(() => getTargetLanguages(page)).toEqual(['ja', 'en', 'es']);
@@ -157,7 +160,7 @@ test.describe('pairs', () => {
   test('a row returns to its index if the move cannot be saved', async ({ page }) => {
     await openHostApp(page, '/pairs', THREE_PAIRS);
     await page.evaluate(() => (window.sotto.services.storage.isFailing = true));
-    const handle = getButton(page, 'Reorder English to Spanish');
+    const handle = getAppControl(page, 'Reorder English to Spanish');
     const initialBox = await handle.boundingBox();
 
     await dragVertically(page, handle, ROW_HEIGHT + 9);
@@ -177,9 +180,9 @@ test.describe('pairs', () => {
     await openHostApp(page, '/pairs', { purchaseState: 'active', pairs });
 
     await scrollUntilRendered(page, 'Auto-detect → Welsh');
-    await getButton(page, 'Edit Auto-detect to Welsh').click();
+    await getAppControl(page, 'Edit Auto-detect to Welsh').click();
 
-    await expect(getButton(page, 'Translate to: Welsh')).toBeVisible();
+    await expect(getAppControl(page, 'Translate to: Welsh')).toBeVisible();
   });
 });
 
@@ -187,7 +190,7 @@ test.describe('phrases', () => {
   test('dragging reorders the phrases of a category', async ({ page }) => {
     await openHostApp(page, '/phrases', { phrases: SAMPLE_PHRASES });
 
-    await dragVertically(page, getButton(page, 'Reorder Good morning!'), ROW_HEIGHT - 9);
+    await dragVertically(page, getAppControl(page, 'Reorder Good morning!'), ROW_HEIGHT - 9);
     await page.mouse.up();
 
     const [first, second, ...rest] = SAMPLE_PHRASES;
@@ -197,7 +200,7 @@ test.describe('phrases', () => {
   test('dragging past a header changes the category', async ({ page }) => {
     await openHostApp(page, '/phrases', { phrases: SAMPLE_PHRASES });
 
-    await dragVertically(page, getButton(page, 'Reorder I am on my way'), -50);
+    await dragVertically(page, getAppControl(page, 'Reorder I am on my way'), -50);
     await page.mouse.up();
 
     await expect
@@ -210,13 +213,13 @@ test.describe('phrases', () => {
       page,
     }) => {
       await openHostApp(page, '/phrases', { phrases: createPhrases(120) });
-      await getButton(page, 'New phrase').click();
+      await getAppControl(page, 'New phrase').click();
       await getPhraseField(page).fill('See you at nine');
       await getTopSheet(page).getByRole('textbox', { name: 'Category' }).fill(category);
 
       await clickSheetButton(page, 'Save');
 
-      await expect(getButton(page, 'See you at nine')).toBeInViewport({ ratio: 1 });
+      await expect(getAppControl(page, 'See you at nine')).toBeInViewport({ ratio: 1 });
     });
   }
 
@@ -237,5 +240,5 @@ test('the Models screen shows the requested language without scrolling', async (
 
   await openHostApp(page, '/models?language=vi');
 
-  await expect(getButton(page, 'Download Vietnamese')).toBeInViewport({ ratio: 1 });
+  await expect(getAppControl(page, 'Download Vietnamese')).toBeInViewport({ ratio: 1 });
 });

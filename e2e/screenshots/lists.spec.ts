@@ -7,12 +7,18 @@ import {
   clickSheetButton,
   dragVertically,
   expectSheetCount,
-  getButton,
   getTopSheet,
   SAMPLE_PHRASES,
   THREE_PAIRS,
 } from '../support/lists';
-import { captureScreenshot, expect, openHostApp, openPreview, test } from '../support/preview';
+import {
+  captureScreenshot,
+  expect,
+  getAppControl,
+  openHostApp,
+  openPreview,
+  test,
+} from '../support/preview';
 
 const FRENCH_PHRASES = {
   purchaseState: 'active',
@@ -35,18 +41,18 @@ async function captureAllSizes(page: Page, name: string) {
 test('models', async ({ page }) => {
   await openHostApp(page, '/models');
   await page.evaluate(() => (window.sotto.services.translator.isFailing = true));
-  await getButton(page, 'Download Albanian').click();
-  await expect(getButton(page, 'Retry Albanian')).toBeVisible();
+  await getAppControl(page, 'Download Albanian').click();
+  await expect(getAppControl(page, 'Retry Albanian')).toBeVisible();
   await page.evaluate(() => (window.sotto.services.translator.downloadDelayMs = 600_000));
-  await getButton(page, 'Download Afrikaans').click();
+  await getAppControl(page, 'Download Afrikaans').click();
   await captureAllSizes(page, 'models');
 
-  await getButton(page, 'Delete Spanish').click();
+  await getAppControl(page, 'Delete Spanish').click();
   await captureScreenshot(page, 'models-delete');
   await clickSheetButton(page, 'Cancel');
 
   await page.evaluate(() => window.sotto.services.network.setState('metered'));
-  await getButton(page, 'Download Arabic').click();
+  await getAppControl(page, 'Download Arabic').click();
   await captureScreenshot(page, 'models-mobile-data');
   await clickSheetButton(page, 'Not now');
 
@@ -60,10 +66,10 @@ test('models', async ({ page }) => {
 
 test('models opened at a language', async ({ page }) => {
   await openHostApp(page, '/models?language=ja,uk');
-  await getButton(page, 'Download Japanese').click();
-  await expect(getButton(page, 'Delete Japanese')).toBeVisible();
+  await getAppControl(page, 'Download Japanese').click();
+  await expect(getAppControl(page, 'Delete Japanese')).toBeVisible();
   await captureAllSizes(page, 'models-requested');
-  await getButton(page, 'Delete Japanese').click();
+  await getAppControl(page, 'Delete Japanese').click();
   await captureScreenshot(page, 'models-deleted');
 });
 
@@ -84,7 +90,7 @@ test('pairs on the free plan', async ({ page }) => {
   await openHostApp(page, '/pairs', { pairs: [], downloadedLanguages: [] });
   await captureAllSizes(page, 'pairs-empty');
 
-  await getButton(page, 'Add pair').click();
+  await getAppControl(page, 'Add pair').click();
   await clickSheetButton(page, 'Save');
   await captureAllSizes(page, 'pairs-form-refused');
 
@@ -100,7 +106,7 @@ test('pairs on the free plan', async ({ page }) => {
   await expect(page.getByText('Active · ready offline')).toBeVisible();
   await captureScreenshot(page, 'pairs-free');
 
-  await getButton(page, 'Add pair').click();
+  await getAppControl(page, 'Add pair').click();
   await captureScreenshot(page, 'pairs-upsell');
 });
 
@@ -108,7 +114,7 @@ test('pairs with Pro', async ({ page }) => {
   await openHostApp(page, '/pairs', THREE_PAIRS);
   await captureAllSizes(page, 'pairs-pro');
 
-  await getButton(page, 'Edit English to Japanese').click();
+  await getAppControl(page, 'Edit English to Japanese').click();
   await captureScreenshot(page, 'pairs-edit');
   await clickSheetButton(page, 'Delete pair');
   await captureScreenshot(page, 'pairs-delete');
@@ -122,10 +128,10 @@ test('pairs with Pro', async ({ page }) => {
 test('phrases on the free plan', async ({ page }) => {
   await openHostApp(page, '/phrases');
   await captureAllSizes(page, 'phrases-empty');
-  await getButton(page, 'Start with ready phrases').click();
+  await getAppControl(page, 'Start with ready phrases').click();
   await captureScreenshot(page, 'phrases-free');
 
-  await getButton(page, 'New phrase').click();
+  await getAppControl(page, 'New phrase').click();
   await captureAllSizes(page, 'phrases-form');
   const textField = getTopSheet(page).getByRole('textbox', { name: 'Phrase' });
   await textField.fill('See you at the market. '.repeat(23));
@@ -143,11 +149,11 @@ test('phrases with Pro', async ({ page }) => {
   await openHostApp(page, '/phrases', FRENCH_PHRASES);
   await captureAllSizes(page, 'phrases-pro');
 
-  await dragVertically(page, getButton(page, 'Reorder Good morning!'), 150);
+  await dragVertically(page, getAppControl(page, 'Reorder Good morning!'), 150);
   await captureScreenshot(page, 'phrases-dragging');
   await page.mouse.up();
 
-  await getButton(page, /^How much/).click();
+  await getAppControl(page, /^How much/).click();
   await captureScreenshot(page, 'phrases-edit');
   await clickSheetButton(page, 'Delete phrase');
   await captureScreenshot(page, 'phrases-delete');
@@ -162,7 +168,7 @@ test('phrases that are not translated', async ({ page }) => {
     window.sotto.modelManager.startDownload('fr');
   });
   await expect(page.getByLabel('Translating…').first()).toBeVisible();
-  await expect(getButton(page, 'Download')).toBeHidden();
+  await expect(getAppControl(page, 'Download')).toBeHidden();
   await page.waitForFunction(() => window.sotto.services.translator.translatedTexts.length > 0);
   await captureScreenshot(page, 'phrases-pending');
 });

@@ -28,10 +28,6 @@ export function createPhrases(phraseCount: number) {
   }));
 }
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByTestId('app-content').getByRole('button', { name, exact: true });
-}
-
 /** The sheet that was opened last. */
 export function getTopSheet(page: Page) {
   return page.getByTestId('app-content').getByRole('dialog').last();

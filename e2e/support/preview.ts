@@ -34,6 +34,14 @@ export async function openHostApp(page: Page, route: string, options: PreviewOpt
   await openPreview(page, { ...options, pane: 'app' }, route);
 }
 
+export function getAppControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' = 'button',
+) {
+  return page.getByTestId('app-content').getByRole(role, { name, exact: true });
+}
+
 const ANIMATION_DURATION_MS = 600;
 
 export async function captureScreenshot(page: Page, name: string) {

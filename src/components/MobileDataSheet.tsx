@@ -15,7 +15,11 @@ export function MobileDataSheet({ download }: { download: ModelDownload }): Reac
       icon="cellular-outline"
       title={t('common.mobileDataTitle')}
       message={t('common.mobileDataMessage', { sizeMB: download.meteredSizeMB })}
-      action={{ label: t('common.download'), onPress: download.confirmMeteredDownload }}
+      action={{
+        label: t('common.download'),
+        disabled: download.isOffline,
+        onPress: download.confirmMeteredDownload,
+      }}
       dismissLabel={t('common.notNow')}
     />
   );

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/runtime';
 import { useShowToast } from '@/contexts/toast';
 import type { KeyboardStatus } from '@/services/keyboardSetup/keyboardSetup';
 
-export interface KeyboardSetupState extends KeyboardStatus {
+interface KeyboardSetupState extends KeyboardStatus {
   openKeyboardSettings(): void;
   openKeyboardPicker(): void;
 }

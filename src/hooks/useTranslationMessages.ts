@@ -10,7 +10,7 @@ import type { TranslationWarning } from '@/domain/translation/warnings';
 import { useLanguageNames } from './useLanguageNames';
 
 /** Each string fits one line of a keyboard banner. */
-export interface FailureDescription {
+interface FailureDescription {
   title: string;
   detail: string;
 }

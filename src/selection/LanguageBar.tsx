@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import type { SourceLanguage } from '@/constants/languages';
+import type { PairSide } from '@/domain/pairs/languagePair';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 
-import type { PairSide } from './languageChoice';
 import type { SelectionViewModel } from './useSelectionViewModel';
 
 interface LanguageButtonProps {

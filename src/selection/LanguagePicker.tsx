@@ -12,13 +12,12 @@ import { LanguageList } from '@/components/LanguageList';
 import { LanguageSearchField } from '@/components/LanguageSearchField';
 import { Notice } from '@/components/Notice';
 import { useRuntime } from '@/contexts/runtime';
-import { getUsablePairs, hasSameLanguages } from '@/domain/pairs/languagePair';
+import { getUsablePairs, hasSameLanguages, type PairSide } from '@/domain/pairs/languagePair';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import { useProLimits } from '@/hooks/useProLimits';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
 
-import type { PairSide } from './languageChoice';
 import type { SelectionViewModel } from './useSelectionViewModel';
 
 function SavedPairs({ viewModel }: { viewModel: SelectionViewModel }): ReactElement | null {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { LanguageCode } from '@/constants/languages';
-import { getMissingLanguages } from '@/domain/models/languageModel';
+import { getMissingLanguages, getModelReadiness } from '@/domain/models/languageModel';
 import { useModelDownload } from '@/hooks/useModelDownload';
 import { useModels } from '@/hooks/useModels';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
@@ -29,7 +29,7 @@ export function ModelDownloadNotice({ languages }: { languages: LanguageCode[] }
     onPress: (): void => void download.requestDownload(missingLanguages),
   };
 
-  if (missingLanguages.every((language) => models[language].state === 'downloading')) {
+  if (getModelReadiness(models, missingLanguages) === 'downloading') {
     return <PendingCard title={t('selection.downloading')} detail={description.detail} />;
   }
   if (download.isOffline) {

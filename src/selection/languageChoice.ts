@@ -1,7 +1,5 @@
 import type { SourceLanguage } from '@/constants/languages';
-import { swapLanguages, type PairLanguages } from '@/domain/pairs/languagePair';
-
-export type PairSide = 'source' | 'target';
+import { swapLanguages, type PairLanguages, type PairSide } from '@/domain/pairs/languagePair';
 
 /**
  * Choosing the language of the other side swaps the pair. An `auto` source cannot be swapped, so

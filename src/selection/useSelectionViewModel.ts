@@ -4,7 +4,7 @@ import type { LanguageCode, SourceLanguage } from '@/constants/languages';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { useServices } from '@/contexts/runtime';
 import { selectPhoneLanguage } from '@/contexts/runtimeSelectors';
-import { swapLanguages, type PairLanguages } from '@/domain/pairs/languagePair';
+import { swapLanguages, type PairLanguages, type PairSide } from '@/domain/pairs/languagePair';
 import { exceedsLength } from '@/domain/text/graphemes';
 import type { TranslationFailure } from '@/domain/translation/translationError';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
@@ -12,7 +12,7 @@ import { useModels } from '@/hooks/useModels';
 import { useRuntimeValue } from '@/hooks/useRuntimeValue';
 import type { Selection } from '@/services/selectionHost/selectionHost';
 
-import { applyLanguageChoice, type PairSide } from './languageChoice';
+import { applyLanguageChoice } from './languageChoice';
 import { useSelectionTranslation } from './useSelectionTranslation';
 
 /** Why the sheet has no translation to show. */

@@ -2,7 +2,7 @@ interface Positioned {
   position: number;
 }
 
-/** `toIndex` is clamped to the list. */
+/** A `toIndex` outside the list moves the item to the nearer end. */
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
   const movedItems = [...items];
   movedItems.splice(Math.max(0, toIndex), 0, ...movedItems.splice(fromIndex, 1));

@@ -1,8 +1,13 @@
 import { LANGUAGE_CODES } from '@/constants/languages';
 
-import { getPairReadiness } from '../pairs/pairReadiness';
-import { getDownloadedLanguages, type LanguageModels, type ModelState } from './languageModel';
-import { getModelSections, parseLanguageList } from './modelSections';
+import {
+  getDownloadedLanguages,
+  getModelReadiness,
+  type LanguageModels,
+  type ModelState,
+} from './languageModel';
+import { getModelSections } from './modelSections';
+import { parseLanguageList } from './modelsRoute';
 
 const STATES: Record<string, ModelState> = {
   en: 'downloaded',
@@ -38,10 +43,10 @@ test('getDownloadedLanguages puts the built-in language last', () => {
 });
 
 test.each([
-  ['auto', 'es', 'ready'],
-  ['en', 'fr', 'downloading'],
-  ['fr', 'it', 'missing'],
-  ['it', 'de', 'failed'],
-] as const)('the pair %s to %s is %s', (sourceLang, targetLang, readiness) => {
-  expect(getPairReadiness({ sourceLang, targetLang }, MODELS)).toBe(readiness);
+  [['es'], 'ready'],
+  [['en', 'fr'], 'downloading'],
+  [['fr', 'it'], 'missing'],
+  [['it', 'de'], 'failed'],
+] as const)('the readiness of %j is %s', (languages, expectedReadiness) => {
+  expect(getModelReadiness(MODELS, languages)).toBe(expectedReadiness);
 });

@@ -1,20 +1,14 @@
 import type { LanguageCode } from '@/constants/languages';
 
-import { parseLanguageTag } from '../languages/languageCodes';
 import type { LanguageModel, LanguageModels } from './languageModel';
 
 const SECTION_KINDS = ['requested', 'downloaded', 'available'] as const;
 
-export type ModelSectionKind = (typeof SECTION_KINDS)[number];
+type ModelSectionKind = (typeof SECTION_KINDS)[number];
 
 export interface ModelSection {
   kind: ModelSectionKind;
   models: LanguageModel[];
-}
-
-/** Reads comma-separated language tags, and ignores the unsupported ones. */
-export function parseLanguageList(languageList: string): LanguageCode[] {
-  return languageList.split(',').flatMap((tag) => parseLanguageTag(tag.trim()) ?? []);
 }
 
 /**

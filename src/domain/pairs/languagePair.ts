@@ -7,6 +7,8 @@ export interface PairLanguages {
   targetLang: LanguageCode;
 }
 
+export type PairSide = 'source' | 'target';
+
 export interface LanguagePair extends PairLanguages {
   id: string;
   position: number;

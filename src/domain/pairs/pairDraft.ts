@@ -9,7 +9,7 @@ export interface PairDraft {
   targetLang: LanguageCode | null;
 }
 
-export type PairError = 'targetMissing' | 'sameLanguage' | 'duplicate';
+type PairError = 'targetMissing' | 'sameLanguage' | 'duplicate';
 
 export type PairValidation = { languages: PairLanguages } | { error: PairError };
 

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { IconName } from '@/components/Icon';
 import type { NoticeProps } from '@/components/Notice';
+import { getModelsRoute } from '@/domain/models/modelsRoute';
 import type { TranslationFailure } from '@/domain/translation/translationError';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
 
@@ -33,10 +34,9 @@ export function useBanner(): NoticeProps | null {
     const texts = describeFailure(cause);
     switch (cause.code) {
       case 'modelMissing': {
-        const route = `/models?language=${cause.languages.join(',')}`;
         const action = {
           label: t('common.download'),
-          onPress: () => inputMethod.openAppRoute(route),
+          onPress: () => inputMethod.openAppRoute(getModelsRoute(cause.languages)),
         };
         return { ...texts, icon: 'cloud-download-outline', action };
       }

@@ -8,6 +8,7 @@ import { Divider } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { PhraseFailureNotice } from '@/components/PhraseFailureNotice';
+import { getModelsRoute } from '@/domain/models/modelsRoute';
 import type { PairLanguages } from '@/domain/pairs/languagePair';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
 
@@ -115,7 +116,7 @@ export function PhrasesPanel({
                   <PhraseFailureNotice
                     phraseTranslator={phraseTranslator}
                     className="border-b border-border px-4 py-1.5"
-                    onOpenModels={(missing) => onOpenRoute(`/models?language=${missing.join()}`)}
+                    onOpenModels={(missing) => onOpenRoute(getModelsRoute(missing))}
                   />
                 )
               }

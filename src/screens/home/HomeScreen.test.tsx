@@ -112,6 +112,12 @@ describe('notices', () => {
     expect(screen).toHaveSearchParams({ language: 'fr,de' });
   });
 
+  test('without a pair, names the missing model of the phone’s language', async () => {
+    await renderHostApp('/', { pairs: [], languageTag: 'pl-PL' });
+
+    expect(screen.getByText('Polish · about 30 MB')).toBeOnTheScreen();
+  });
+
   test('shows a download in progress in place of the missing model', async () => {
     const { services, modelManager } = await renderHostApp('/', { downloadedLanguages: [] });
     services.translator.downloadDelayMs = 60_000;

@@ -7,10 +7,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
+import { ProRow } from '@/components/ProRow';
 import { TabScreen } from '@/components/TabScreen';
 import { TileGrid } from '@/components/TileGrid';
 
-import { ProRow } from '../upgrade/ProRow';
 import { LinkTile } from './LinkTile';
 import { PairCard } from './PairCard';
 import { TestField } from './TestField';

@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { NoticeProps } from '@/components/Notice';
-import { getMissingLanguages } from '@/domain/models/languageModel';
-import { getPairLanguageCodes, type LanguagePair } from '@/domain/pairs/languagePair';
+import { selectDefaultLanguages } from '@/contexts/runtimeSelectors';
+import { getMissingLanguages, getModelReadiness } from '@/domain/models/languageModel';
+import { getModelsRoute } from '@/domain/models/modelsRoute';
+import { getPairLanguageCodes } from '@/domain/pairs/languagePair';
 import { useKeyboardSetup } from '@/hooks/useKeyboardSetup';
 import { useModels } from '@/hooks/useModels';
 import { useProLimits } from '@/hooks/useProLimits';
+import { useRuntimeValue } from '@/hooks/useRuntimeValue';
 import { useTranslationMessages } from '@/hooks/useTranslationMessages';
 
 function useKeyboardNotice(): NoticeProps | null {
@@ -37,17 +40,18 @@ function useVerificationNotice(): NoticeProps | null {
   };
 }
 
-function useModelNotice(activePair: LanguagePair | null): NoticeProps | null {
+function useModelNotice(): NoticeProps | null {
   const { t } = useTranslation();
   const { describeFailure } = useTranslationMessages();
   const { status, models } = useModels();
-  if (!activePair || status !== 'ready') return null;
-  const languages = getMissingLanguages(models, getPairLanguageCodes(activePair));
+  const keyboardLanguages = useRuntimeValue(selectDefaultLanguages);
+  if (!keyboardLanguages || status !== 'ready') return null;
+  const languages = getMissingLanguages(models, getPairLanguageCodes(keyboardLanguages));
   if (languages.length === 0) return null;
 
   const icon = 'cloud-download-outline';
   const { title, detail } = describeFailure({ code: 'modelMissing', languages });
-  if (languages.every((languageCode) => models[languageCode].state === 'downloading')) {
+  if (getModelReadiness(models, languages) === 'downloading') {
     return { icon, iconColor: 'link', title: t('home.notices.downloading'), detail };
   }
   return {
@@ -56,14 +60,13 @@ function useModelNotice(activePair: LanguagePair | null): NoticeProps | null {
     detail,
     action: {
       label: t('common.download'),
-      onPress: () =>
-        router.navigate({ pathname: '/models', params: { language: languages.join(',') } }),
+      onPress: () => router.navigate(getModelsRoute(languages)),
     },
   };
 }
 
 /** Everything that currently keeps the keyboard or Pro from working, most urgent first. */
-export function useHomeNotices(activePair: LanguagePair | null): NoticeProps[] {
-  const notices = [useKeyboardNotice(), useModelNotice(activePair), useVerificationNotice()];
+export function useHomeNotices(): NoticeProps[] {
+  const notices = [useKeyboardNotice(), useModelNotice(), useVerificationNotice()];
   return notices.filter((notice) => notice !== null);
 }

@@ -54,7 +54,7 @@ export function useHomeViewModel(): HomeViewModel {
     activePair,
     canSwap: swappedLanguages !== null,
     remainingLiveCount: useRuntimeValue(selectRemainingLiveCount),
-    notices: useHomeNotices(activePair),
+    notices: useHomeNotices(),
     links: useHomeLinks(),
     testText,
     setTestText,

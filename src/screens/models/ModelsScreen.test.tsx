@@ -64,6 +64,15 @@ describe('on a metered network', () => {
     expect(services.translator.downloadedLanguages.has('ar')).toBe(isDownloaded);
   });
 
+  test('the question disables Download when the network drops', async () => {
+    const { services } = await renderHostApp('/models', { networkState: 'metered' });
+    await pressControl('Download Arabic');
+
+    await act(async () => services.network.setState('offline'));
+
+    expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+  });
+
   test('there is no question with "Wi-Fi only" off', async () => {
     const { services } = await renderHostApp('/models', { networkState: 'metered' });
 
@@ -92,6 +101,14 @@ test('deleting an unused model offers Undo', async () => {
   await pressControl('Undo');
 
   expect(services.translator.downloadedLanguages).toContain('de');
+});
+
+test('deleting an unused model offline asks first', async () => {
+  await renderHostApp('/models', { downloadedLanguages: ['de'], networkState: 'offline' });
+
+  await pressControl('Delete German');
+
+  expect(screen.getByText('You’ll need a connection to download it again.')).toBeOnTheScreen();
 });
 
 test('a failed deletion shows a message', async () => {

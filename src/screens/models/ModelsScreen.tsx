@@ -52,7 +52,11 @@ export function ModelsScreen(): ReactElement {
           onClose={viewModel.cancelDeletion}
           icon="trash-outline"
           title={t('models.deleteTitle', { language: getLanguageName(pendingDeletion.language) })}
-          message={t('models.deleteMessage', { count: pendingDeletion.pairCount })}
+          message={
+            pendingDeletion.pairCount > 0
+              ? t('models.deleteMessage', { count: pendingDeletion.pairCount })
+              : t('models.deleteOfflineMessage')
+          }
           action={{
             label: t('common.delete'),
             variant: 'danger',

@@ -6,11 +6,8 @@ import type { LanguageCode } from '@/constants/languages';
 import type { ModelsState } from '@/contexts/modelManager';
 import { useRuntime } from '@/contexts/runtime';
 import { useShowToast } from '@/contexts/toast';
-import {
-  getModelSections,
-  parseLanguageList,
-  type ModelSection,
-} from '@/domain/models/modelSections';
+import { getModelSections, type ModelSection } from '@/domain/models/modelSections';
+import { parseLanguageList } from '@/domain/models/modelsRoute';
 import { getPairLanguageCodes } from '@/domain/pairs/languagePair';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import { useLanguageSearch } from '@/hooks/useLanguageSearch';
@@ -33,7 +30,7 @@ export interface ModelsViewModel {
   isWifiOnly: boolean;
   setWifiOnly(isWifiOnly: boolean): void;
   download: ModelDownload;
-  /** Asks first if a saved pair uses the model. Otherwise deletes it and offers Undo. */
+  /** Asks first if a saved pair uses the model, or offline, where Undo cannot download it. */
   requestDeletion(language: LanguageCode): void;
   pendingDeletion: PendingDeletion | null;
   confirmDeletion(): void;
@@ -50,7 +47,7 @@ export function useModelsViewModel(): ModelsViewModel {
   const saveSettings = useSaveSettings();
   const showToast = useShowToast();
   const download = useModelDownload();
-  const { requestDownload } = download;
+  const { requestDownload, isOffline } = download;
   const [query, setQuery] = useState('');
   const [pendingDeletion, setPendingDeletion] = useState<PendingDeletion | null>(null);
   const matches = useLanguageSearch(query);
@@ -68,17 +65,21 @@ export function useModelsViewModel(): ModelsViewModel {
   const deleteModel = useCallback(
     async (languageCode: LanguageCode): Promise<void> => {
       const language = getLanguageName(languageCode);
+      const undoAction = {
+        label: t('models.undo'),
+        onPress: (): void => void requestDownload([languageCode]),
+      };
       try {
         await modelManager.removeModel(languageCode);
         showToast({
           message: t('models.deleted', { language }),
-          action: { label: t('models.undo'), onPress: () => void requestDownload([languageCode]) },
+          action: isOffline ? undefined : undoAction,
         });
       } catch {
         showToast({ message: t('models.deleteFailed', { language }) });
       }
     },
-    [t, modelManager, getLanguageName, showToast, requestDownload],
+    [t, modelManager, getLanguageName, showToast, requestDownload, isOffline],
   );
 
   const requestDeletion = useCallback(
@@ -86,10 +87,10 @@ export function useModelsViewModel(): ModelsViewModel {
       const pairCount = stores.pairs
         .getState()
         .filter((pair) => getPairLanguageCodes(pair).includes(language)).length;
-      if (pairCount > 0) setPendingDeletion({ language, pairCount });
+      if (pairCount > 0 || isOffline) setPendingDeletion({ language, pairCount });
       else void deleteModel(language);
     },
-    [stores, deleteModel],
+    [stores, deleteModel, isOffline],
   );
 
   return {

@@ -9,35 +9,36 @@ import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { LanguagePickerSheet } from '@/components/LanguagePickerSheet';
 import { LanguageTile } from '@/components/LanguageTile';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { SheetHeader } from '@/components/SheetHeader';
 import type { SourceLanguage } from '@/constants/languages';
+import type { PairSide } from '@/domain/pairs/languagePair';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 
-import { LanguagePickerSheet } from './LanguagePickerSheet';
-import type { PairField, PairForm } from './usePairForm';
+import type { PairForm } from './usePairForm';
 
 interface LanguageFieldProps {
-  field: PairField;
+  side: PairSide;
   language: SourceLanguage | null;
-  onOpenPicker(field: PairField): void;
+  onOpenPicker(side: PairSide): void;
 }
 
-function LanguageField({ field, language, onOpenPicker }: LanguageFieldProps): ReactElement {
+function LanguageField({ side, language, onOpenPicker }: LanguageFieldProps): ReactElement {
   const { t } = useTranslation();
   const { getLanguageName } = useLanguageNames();
   const name = language ? getLanguageName(language) : t('pairs.form.choose');
   return (
     <Card>
       <ListRow
-        aria-label={t('pairs.form.fieldLabel', { field: t(`pairs.form.${field}`), language: name })}
+        aria-label={t('pairs.form.fieldLabel', { field: t(`pairs.form.${side}`), language: name })}
         title={name}
         titleColor={language ? 'foreground' : 'muted'}
         leading={language ? <LanguageTile language={language} /> : <IconTile icon="language" />}
         trailing={<Icon name="chevron-down" size={19} color="muted" />}
-        onPress={() => onOpenPicker(field)}
+        onPress={() => onOpenPicker(side)}
       />
     </Card>
   );
@@ -51,7 +52,7 @@ interface PairFormSheetProps {
 export function PairFormSheet({ form, onDeletePair }: PairFormSheetProps): ReactElement | null {
   const { t } = useTranslation();
   if (!form.state) return null;
-  const { draft, pickerField, error } = form.state;
+  const { draft, pickerSide, error } = form.state;
   const { id: pairId, sourceLang, targetLang } = draft;
 
   return (
@@ -64,7 +65,7 @@ export function PairFormSheet({ form, onDeletePair }: PairFormSheetProps): React
         <AppText variant="label" color="muted" className="px-1 pb-2">
           {t('pairs.form.source')}
         </AppText>
-        <LanguageField field="source" language={sourceLang} onOpenPicker={form.setPickerField} />
+        <LanguageField side="source" language={sourceLang} onOpenPicker={form.setPickerSide} />
         <View className="flex-row items-end justify-between pe-1">
           <AppText variant="label" color="muted" className="px-1 pb-2">
             {t('pairs.form.target')}
@@ -77,7 +78,7 @@ export function PairFormSheet({ form, onDeletePair }: PairFormSheetProps): React
             onPress={form.swapDraft}
           />
         </View>
-        <LanguageField field="target" language={targetLang} onOpenPicker={form.setPickerField} />
+        <LanguageField side="target" language={targetLang} onOpenPicker={form.setPickerSide} />
         <FieldError message={error} />
         <Button className="mt-5" label={t('common.save')} onPress={form.saveDraft} />
         {pairId !== null && (
@@ -89,13 +90,13 @@ export function PairFormSheet({ form, onDeletePair }: PairFormSheetProps): React
           />
         )}
       </Sheet>
-      {pickerField && (
+      {pickerSide && (
         <LanguagePickerSheet
-          title={t(`pairs.form.${pickerField}`)}
-          selectedLanguage={pickerField === 'source' ? sourceLang : targetLang}
-          includesAutoDetect={pickerField === 'source'}
+          title={t(`pairs.form.${pickerSide}`)}
+          selectedLanguage={pickerSide === 'source' ? sourceLang : targetLang}
+          includesAutoDetect={pickerSide === 'source'}
           onSelectLanguage={form.selectLanguage}
-          onClose={() => form.setPickerField(undefined)}
+          onClose={() => form.setPickerSide(undefined)}
         />
       )}
     </>

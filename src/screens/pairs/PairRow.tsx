@@ -6,14 +6,14 @@ import { IconTile } from '@/components/IconTile';
 import { LanguageTile } from '@/components/LanguageTile';
 import { ListRow } from '@/components/ListRow';
 import { DragHandle, SortableRow } from '@/components/SortableList';
-import type { PairReadiness } from '@/domain/pairs/pairReadiness';
+import type { ModelReadiness } from '@/domain/models/languageModel';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguageNames } from '@/hooks/useLanguageNames';
 import type { ColorToken } from '@/styles/colors';
 
 import type { PairItem, PairsViewModel } from './usePairsViewModel';
 
-const READINESS_COLORS: Record<PairReadiness, ColorToken> = {
+const READINESS_COLORS: Record<ModelReadiness, ColorToken> = {
   ready: 'muted',
   missing: 'warning',
   downloading: 'muted',

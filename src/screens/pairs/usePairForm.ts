@@ -5,15 +5,13 @@ import type { SourceLanguage } from '@/constants/languages';
 import { useRuntime } from '@/contexts/runtime';
 import { selectProLimits } from '@/contexts/runtimeSelectors';
 import { getNextPosition } from '@/domain/lists/ordering';
-import { swapLanguages, type PairLanguages } from '@/domain/pairs/languagePair';
+import { swapLanguages, type PairLanguages, type PairSide } from '@/domain/pairs/languagePair';
 import { validatePairDraft, type PairDraft } from '@/domain/pairs/pairDraft';
-
-export type PairField = 'source' | 'target';
 
 interface PairFormState {
   draft: PairDraft;
-  /** The field whose language picker is open. */
-  pickerField?: PairField;
+  /** The side whose language picker is open. */
+  pickerSide?: PairSide;
   error?: string;
 }
 
@@ -22,7 +20,7 @@ export interface PairForm {
   state: PairFormState | null;
   openForm(draft: PairDraft): void;
   closeForm(): void;
-  setPickerField(field: PairField | undefined): void;
+  setPickerSide(side: PairSide | undefined): void;
   selectLanguage(language: SourceLanguage): void;
   canSwap: boolean;
   swapDraft(): void;
@@ -49,7 +47,7 @@ export function usePairForm({ onSaved, onLimitReached }: PairFormCallbacks): Pai
   }
 
   function selectLanguage(language: SourceLanguage): void {
-    if (state?.pickerField === 'source') changeDraft({ sourceLang: language });
+    if (state?.pickerSide === 'source') changeDraft({ sourceLang: language });
     else if (language !== 'auto') changeDraft({ targetLang: language });
   }
 
@@ -89,7 +87,7 @@ export function usePairForm({ onSaved, onLimitReached }: PairFormCallbacks): Pai
     state,
     openForm: (initialDraft) => setState({ draft: initialDraft }),
     closeForm: () => setState(null),
-    setPickerField: (pickerField) => setState((current) => current && { ...current, pickerField }),
+    setPickerSide: (pickerSide) => setState((current) => current && { ...current, pickerSide }),
     selectLanguage,
     canSwap: Boolean(swappedLanguages),
     swapDraft: () => changeDraft({ ...swappedLanguages }),

@@ -10,18 +10,19 @@ import {
   selectPhoneLanguage,
 } from '@/contexts/runtimeSelectors';
 import { assignPositions, moveItem } from '@/domain/lists/ordering';
+import { getModelReadiness, type ModelReadiness } from '@/domain/models/languageModel';
 import {
   getPairLanguageCodes,
   getUsablePairs,
   type LanguagePair,
   type PairLanguages,
 } from '@/domain/pairs/languagePair';
-import { getPairReadiness, type PairReadiness } from '@/domain/pairs/pairReadiness';
 import { useGuardedSave } from '@/hooks/useGuardedSave';
 import { useModelDownload, type ModelDownload } from '@/hooks/useModelDownload';
 import { useModels } from '@/hooks/useModels';
 import { useProLimits } from '@/hooks/useProLimits';
 import { useRuntimeValue } from '@/hooks/useRuntimeValue';
+import { useSaveSettings } from '@/hooks/useSaveSettings';
 
 import { usePairForm, type PairForm } from './usePairForm';
 
@@ -30,7 +31,7 @@ export interface PairItem {
   isActive: boolean;
   /** True for the pairs past the free limit, which can only be deleted. */
   isLocked: boolean;
-  readiness: PairReadiness;
+  readiness: ModelReadiness;
 }
 
 export type PairQuestion =
@@ -68,6 +69,7 @@ export function usePairsViewModel(): PairsViewModel {
   const { models } = useModels();
   const download = useModelDownload();
   const runGuardedSave = useGuardedSave();
+  const saveSettings = useSaveSettings();
   const [question, setQuestion] = useState<PairQuestion | null>(null);
   const form = usePairForm({ onSaved: offerDownload, onLimitReached: showUpsell });
   const usablePairCount = getUsablePairs(pairs, limits).length;
@@ -110,7 +112,7 @@ export function usePairsViewModel(): PairsViewModel {
       showUpsell();
       return;
     }
-    if (!isActive) runGuardedSave(() => stores.settings.saveChanges({ activePairId: pair.id }));
+    if (!isActive) saveSettings({ activePairId: pair.id });
     offerDownload(pair);
   }
 
@@ -139,7 +141,7 @@ export function usePairsViewModel(): PairsViewModel {
       pair,
       isActive: pair.id === activePair?.id,
       isLocked: index >= usablePairCount,
-      readiness: getPairReadiness(pair, models),
+      readiness: getModelReadiness(models, getPairLanguageCodes(pair)),
     })),
     canReorder: usablePairCount > 1,
     needsVerification: limits.needsVerification,

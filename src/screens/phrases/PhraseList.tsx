@@ -7,6 +7,7 @@ import { PhraseFailureNotice } from '@/components/PhraseFailureNotice';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SortableList } from '@/components/SortableList';
 import type { PhraseTranslator } from '@/contexts/phraseTranslator';
+import { getModelsRoute } from '@/domain/models/modelsRoute';
 import type { Phrase } from '@/domain/phrases/phrase';
 import type { PhraseListItem } from '@/domain/phrases/phraseList';
 
@@ -27,7 +28,7 @@ function TranslationNotice({
     return (
       <PhraseFailureNotice
         phraseTranslator={phraseTranslator}
-        onOpenModels={(languages) => router.navigate(`/models?language=${languages.join()}`)}
+        onOpenModels={(languages) => router.navigate(getModelsRoute(languages))}
       />
     );
   }

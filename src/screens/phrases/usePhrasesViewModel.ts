@@ -20,7 +20,7 @@ import { addPhrases } from './addPhrases';
 import { getStarterPhrases } from './starterPhrases';
 import { usePhraseEditor, type PhraseEditor } from './usePhraseEditor';
 
-export interface PhrasesViewModel {
+interface PhrasesViewModel {
   items: PhraseListItem[];
   /** The named categories, which the form suggests. */
   categories: string[];

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
+import { ProRow } from '@/components/ProRow';
 import { SectionTitle } from '@/components/SectionTitle';
+import { SetupChecklist } from '@/components/SetupChecklist';
 import { TabScreen } from '@/components/TabScreen';
 
-import { SetupChecklist } from '../setup/SetupChecklist';
-import { ProRow } from '../upgrade/ProRow';
 import { useSettingsViewModel } from './useSettingsViewModel';
 
 export function SettingsScreen(): ReactElement {

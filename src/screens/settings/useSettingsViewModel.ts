@@ -1,7 +1,6 @@
 import { useServices } from '@/contexts/runtime';
 import { useProLimits } from '@/hooks/useProLimits';
-
-import { useSetupChecklist, type SetupChecklistState } from '../setup/useSetupChecklist';
+import { useSetupChecklist, type SetupChecklistState } from '@/hooks/useSetupChecklist';
 
 interface SettingsViewModel {
   checklist: SetupChecklistState;

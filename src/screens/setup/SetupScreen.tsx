@@ -7,9 +7,9 @@ import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { HeroScreen } from '@/components/HeroScreen';
 import { Logo } from '@/components/Logo';
+import { SetupChecklist } from '@/components/SetupChecklist';
 import { LANGUAGE_CODES } from '@/constants/languages';
 
-import { SetupChecklist } from './SetupChecklist';
 import { useSetupViewModel } from './useSetupViewModel';
 
 export function SetupScreen(): ReactElement {

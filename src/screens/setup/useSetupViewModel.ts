@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { useRuntime } from '@/contexts/runtime';
-
-import { useSetupChecklist, type SetupChecklistState } from './useSetupChecklist';
+import { useSetupChecklist, type SetupChecklistState } from '@/hooks/useSetupChecklist';
 
 interface SetupViewModel {
   checklist: SetupChecklistState;

@@ -2,11 +2,12 @@ import { BottomSheetFlatList, BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { LanguageList } from '@/components/LanguageList';
-import { LanguageSearchField } from '@/components/LanguageSearchField';
-import { Sheet } from '@/components/Sheet';
-import { SheetHeader } from '@/components/SheetHeader';
 import type { SourceLanguage } from '@/constants/languages';
+
+import { LanguageList } from './LanguageList';
+import { LanguageSearchField } from './LanguageSearchField';
+import { Sheet } from './Sheet';
+import { SheetHeader } from './SheetHeader';
 
 interface LanguageChoiceProps {
   selectedLanguage: SourceLanguage | null;

@@ -5,10 +5,11 @@ import { BUILT_IN_LANGUAGE, type LanguageCode } from '@/constants/languages';
 import { useServices } from '@/contexts/runtime';
 import { useShowToast } from '@/contexts/toast';
 import type { LanguageModels } from '@/domain/models/languageModel';
-import { useKeyboardSetup } from '@/hooks/useKeyboardSetup';
-import { useLanguageNames } from '@/hooks/useLanguageNames';
-import { useModelDownload, type ModelDownload } from '@/hooks/useModelDownload';
-import { useModels } from '@/hooks/useModels';
+
+import { useKeyboardSetup } from './useKeyboardSetup';
+import { useLanguageNames } from './useLanguageNames';
+import { useModelDownload, type ModelDownload } from './useModelDownload';
+import { useModels } from './useModels';
 
 /** A `blocked` step cannot be started: it needs the previous step or a connection. */
 type SetupStepState = 'blocked' | 'available' | 'inProgress' | 'failed' | 'done';

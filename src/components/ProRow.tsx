@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkRow } from '@/components/LinkRow';
+import { LinkRow } from './LinkRow';
 
 /** The row through which Home and Settings open the Upgrade screen. */
 export function ProRow({ isPro }: { isPro: boolean }): ReactElement {

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { MobileDataSheet } from '@/components/MobileDataSheet';
-import { Spinner } from '@/components/Spinner';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import type { SetupChecklistState, SetupStep } from '@/hooks/useSetupChecklist';
 
-import { LanguagePickerSheet } from '../pairs/LanguagePickerSheet';
-import type { SetupChecklistState, SetupStep } from './useSetupChecklist';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { LanguagePickerSheet } from './LanguagePickerSheet';
+import { ListRow } from './ListRow';
+import { MobileDataSheet } from './MobileDataSheet';
+import { Spinner } from './Spinner';
 
 interface SetupStepRowProps {
   step: SetupStep;
