@@ -12,7 +12,7 @@ const PLACEHOLDER = /\{\d+\}/g;
 const SPANS = [
   'https://example.com/Red-car?x=1&y=two', 'www.sample.museum/a_b', 'sotto.app', 'ana.b+x@mail.org',
   '@Gato', '@bob@social.example', '#perro', '#día_2', '`let a = b. Next`', '👋🏿', '👨‍👩‍👧', '🇮🇳',
-  '1️⃣', '❤️', '{0}', '{1}', '{ 2 }', '｛0｝',
+  '1️⃣', '❤️', '{0}', '{1}', '{ 2 }', '｛0｝', 'josé@correo.es', '@Иван.Петров', '#covid-19',
 ];
 const WORDS = ['see', 'you', 'Tomorrow', 'STOP', 'mañana', 'Dr.', '42', '[0]', 'да', '你好'];
 const SEPARATORS = [' ', ' ', ' ', '  ', ', ', '. ', '! ', '\n', '\r\n', '\n\n'];
