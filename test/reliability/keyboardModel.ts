@@ -22,7 +22,8 @@ export const MODEL_SCENARIO = {
   },
 } satisfies Scenario;
 
-export type ModelFieldType = 'message' | 'text' | 'password';
+type Box = 'draft' | 'receivedText';
+type ModelFieldType = 'message' | 'text' | 'password';
 
 /** The keyboard as the product's rules describe it. It shares no code with `src/`. */
 export class KeyboardModel {
@@ -37,8 +38,7 @@ export class KeyboardModel {
   boxes = { draft: '', receivedText: '' };
   /** The draft for which the user last pressed the action key. No other may be inserted. */
   requestedDraft: string | null = null;
-  recording: { box: 'draft' | 'receivedText'; transcript: string; deadlineMs: number } | null =
-    null;
+  recording: { box: Box; transcript: string; deadlineMs: number } | null = null;
 
   isPro = false;
   isSwapped = false;
@@ -46,29 +46,29 @@ export class KeyboardModel {
   usedLiveCount = MODEL_SCENARIO.usedLiveCount;
   pasteCount = 0;
 
-  get hasTopBar() {
+  get hasTopBar(): boolean {
     return this.fieldType === 'message' || this.fieldType === 'text';
   }
 
-  get isUncovered() {
+  get isUncovered(): boolean {
     return this.fieldType !== null && !this.panel && !this.recording && !this.isLiveBlocked;
   }
 
-  get hasKeys() {
+  get hasKeys(): boolean {
     return this.isUncovered && this.mode !== 'receive';
   }
 
-  get activeBox() {
+  get activeBox(): Box {
     return this.mode === 'receive' ? 'receivedText' : 'draft';
   }
 
-  get targetLang() {
+  get targetLang(): string {
     if (this.isSwapped) return 'en';
     return this.isPro ? 'fr' : 'es';
   }
 
   /** The text that keys append to. */
-  get typedText() {
+  get typedText(): string {
     return this.mode === 'direct' ? this.textBeforeCursor : this.boxes.draft;
   }
 
@@ -77,12 +77,12 @@ export class KeyboardModel {
     else this.boxes.draft = text;
   }
 
-  setFieldText(text: string, cursor = text.length) {
+  setFieldText(text: string, cursor = text.length): void {
     this.textBeforeCursor = text.slice(0, cursor);
     this.textAfterCursor = text.slice(cursor);
   }
 
-  startField(fieldType: ModelFieldType | null) {
+  startField(fieldType: ModelFieldType | null): void {
     this.fieldType = fieldType;
     this.mode = fieldType === 'message' ? this.messageFieldMode : 'direct';
     this.boxes = { draft: '', receivedText: '' };
@@ -92,7 +92,7 @@ export class KeyboardModel {
     this.isLiveBlocked = false;
   }
 
-  selectMode(mode: Tab | 'direct') {
+  selectMode(mode: Tab | 'direct'): void {
     this.mode = mode;
     this.panel = null;
     this.isLiveBlocked = mode === 'live';
@@ -103,24 +103,24 @@ export class KeyboardModel {
   }
 
   /** Lets a selected Live start if the quota allows it. */
-  activateLive() {
+  activateLive(): void {
     if (!this.isLiveBlocked || (!this.isPro && this.usedLiveCount === FREE_LIVE_COUNT)) return;
     this.isLiveBlocked = false;
     if (!this.isPro) this.usedLiveCount += 1;
   }
 
-  pressTab(tab: Tab) {
+  pressTab(tab: Tab): void {
     if (tab !== this.mode) this.selectMode(tab);
     else if (this.panel) this.panel = null;
     else if (!this.recording) this.selectMode('direct');
   }
 
-  togglePanel(panel: Panel) {
+  togglePanel(panel: Panel): void {
     if (this.isLiveBlocked) this.selectMode('compose');
     this.panel = this.panel === panel ? null : panel;
   }
 
-  pressMicrophone(isAllowed: boolean) {
+  pressMicrophone(isAllowed: boolean): void {
     if (this.recording) return;
     if (this.mode === 'direct' || this.isLiveBlocked) this.mode = 'compose';
     this.isLiveBlocked = false;
@@ -129,7 +129,7 @@ export class KeyboardModel {
     if (isAllowed) this.recording = { box: this.activeBox, transcript: '', deadlineMs };
   }
 
-  finishRecording() {
+  finishRecording(): void {
     const { box, transcript } = this.recording;
     const separator = transcript !== '' && /\S$/.test(this.boxes[box]) ? ' ' : '';
     this.boxes[box] += separator + transcript;
