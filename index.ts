@@ -1,9 +1,12 @@
 import { createElement, type ComponentType } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, I18nManager } from 'react-native';
 
 import { createRuntime } from '@/contexts/createRuntime';
 import type { RootProps } from '@/contexts/runtime';
 import { createDeviceServices } from '@/services/createDeviceServices';
+
+// Safe-area insets are physical sides. Styles that mirror use `start` and `end`.
+I18nManager.swapLeftAndRightInRTL(false);
 
 const runtime = createRuntime(createDeviceServices());
 

@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { createContext, useContext, useMemo, type ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/theme';
 import type { ColorToken } from '@/styles/colors';
@@ -19,6 +19,14 @@ const VARIANT_CLASSES = {
   result: 'text-[16px] font-semibold leading-[22px]',
   candidate: 'text-[19px] leading-[26px]',
   largeResult: 'text-[19px] font-semibold leading-[26px]',
+};
+
+/** Arabic and Devanagari extend further from the baseline, and Android clips text to its box. */
+const TALL_SCRIPT_PATTERN = /[\u0600-\u06ff\u0900-\u097f]/u;
+const TALL_SCRIPT_STYLES: Partial<Record<TextVariant, TextStyle>> = {
+  hero: { lineHeight: 48 },
+  title: { lineHeight: 42 },
+  heading: { lineHeight: 30 },
 };
 
 /** Limits the system's font scale inside a view of fixed height. 0 means no limit. */
@@ -41,11 +49,18 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
+  const { children } = textProps;
+  const isTallScript = typeof children === 'string' && TALL_SCRIPT_PATTERN.test(children);
+  // NativeWind resolves all classes again, in a second render, whenever `style` is a new object.
+  const textStyle = useMemo(
+    () => [{ color: colors[color] }, isTallScript && TALL_SCRIPT_STYLES[variant], style],
+    [colors, color, isTallScript, variant, style],
+  );
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: colors[color] }, style]}
+      style={textStyle}
       {...textProps}
     />
   );

@@ -38,6 +38,11 @@ export function createI18n(): I18n {
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false },
   });
+  // Android can format Arabic with Arabic-Indic digits, unlike the unformatted numbers beside them.
+  i18n.services.formatter?.addCached('number', (language) => {
+    const numberFormat = new Intl.NumberFormat(language, { numberingSystem: 'latn' });
+    return (value: number) => numberFormat.format(value);
+  });
   return i18n;
 }
 
