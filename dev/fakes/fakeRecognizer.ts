@@ -10,8 +10,6 @@ const WORD_INTERVAL_MS = 400;
 
 export class FakeRecognizer implements Recognizer {
   permission: MicrophonePermission = 'granted';
-  /** What the user answers to the permission prompt. */
-  promptAnswer: MicrophonePermission = 'granted';
   isAvailable = true;
   /** Emitted word by word as growing partial results. */
   scriptedText = 'I will bring the tickets and meet you at the station';
@@ -32,7 +30,7 @@ export class FakeRecognizer implements Recognizer {
 
   requestPermission(): void {
     this.onPrompt();
-    this.permission = this.promptAnswer;
+    this.permission = 'granted';
   }
 
   /** Ignores both limits, as real recognizers do. */

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -8,24 +9,25 @@ import { UI_LANGUAGES } from '@/constants/languages';
 import { PURCHASE_STATES } from '@/domain/pro/entitlement';
 
 import type { FakeRuntime } from '../scenario';
-import { restartPreview } from './previewOptions';
+import { readPreviewOptions, restartPreview } from './previewOptions';
 
 const SLOW_ENGINE_DELAY_MS = 3000;
 
 interface ChoiceProps<Option> {
   title: string;
   options: readonly Option[];
-  initialOption?: string;
+  getSelectedOption(): string | undefined;
   onSelect(option: Option): void;
 }
 
 function Choice<Option extends string>({
   title,
   options,
-  initialOption = options[0],
+  getSelectedOption,
   onSelect,
 }: ChoiceProps<Option>): ReactElement {
-  const [selectedOption, setSelectedOption] = useState(initialOption);
+  // The fakes are plain objects, so a change in them does not render.
+  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
@@ -34,10 +36,10 @@ function Choice<Option extends string>({
           <Chip
             key={option}
             label={option}
-            isSelected={option === selectedOption}
+            isSelected={option === getSelectedOption()}
             onPress={() => {
-              setSelectedOption(option);
               onSelect(option);
+              renderAgain();
             }}
           />
         ))}
@@ -48,7 +50,21 @@ function Choice<Option extends string>({
 
 /** Changes what the fakes report. */
 export function Controls({ runtime }: { runtime: FakeRuntime }): ReactElement {
-  const { billing, clock, inputMethod, network, recognizer, translator } = runtime.services;
+  const { billing, clock, device, inputMethod, network, recognizer, translator } = runtime.services;
+  // The app changes the fakes too: by a purchase, by the permission prompt, by hiding the keyboard.
+  useStore(runtime.stores.entitlement);
+  const session = useStore(inputMethod.store, (state) => state.session);
+
+  function getEngineBehavior(): string {
+    if (translator.isFailing) return 'failing';
+    return translator.delayMs > 0 ? 'slow' : 'normal';
+  }
+
+  function startNextDay(): void {
+    clock.advanceDays(1);
+    device.focusHostApp();
+  }
+
   return (
     <ScrollView contentContainerClassName="p-4">
       <View className="flex-row flex-wrap gap-x-1.5">
@@ -58,26 +74,30 @@ export function Controls({ runtime }: { runtime: FakeRuntime }): ReactElement {
           onPress={() => restartPreview({ isFreshInstall: true, pane: 'app' })}
         />
         <Button size="small" label="Reset" onPress={() => restartPreview({})} />
-        <Button size="small" label="Next day" onPress={() => clock.advanceDays(1)} />
+        <Button size="small" label="Next day" onPress={startNextDay} />
       </View>
       <Choice
         title="Subscription"
         options={PURCHASE_STATES}
+        getSelectedOption={() => billing.state}
         onSelect={(state) => billing.setState(state)}
       />
       <Choice
         title="Network"
         options={['unmetered', 'metered', 'offline']}
+        getSelectedOption={() => network.state}
         onSelect={(state) => network.setState(state)}
       />
       <Choice
         title="Microphone permission"
         options={['granted', 'undetermined', 'denied']}
+        getSelectedOption={() => recognizer.permission}
         onSelect={(permission) => Object.assign(recognizer, { permission })}
       />
       <Choice
         title="Engine"
         options={['normal', 'slow', 'failing']}
+        getSelectedOption={getEngineBehavior}
         onSelect={(behavior) =>
           Object.assign(translator, {
             delayMs: behavior === 'slow' ? SLOW_ENGINE_DELAY_MS : 0,
@@ -88,13 +108,14 @@ export function Controls({ runtime }: { runtime: FakeRuntime }): ReactElement {
       <Choice
         title="Field type"
         options={['message', 'text', 'email', 'url', 'password', 'number', 'phone', 'date']}
+        getSelectedOption={() => session?.fieldType}
         onSelect={(fieldType) => inputMethod.focusField({ fieldType })}
       />
       <Choice
         title="Phone language"
         options={UI_LANGUAGES}
-        initialOption={runtime.i18n.language}
-        onSelect={(languageTag) => restartPreview({ languageTag })}
+        getSelectedOption={() => runtime.i18n.language}
+        onSelect={(languageTag) => restartPreview({ ...readPreviewOptions(), languageTag })}
       />
     </ScrollView>
   );

@@ -9,8 +9,16 @@ import { KeyboardRoot } from '@/keyboard/KeyboardRoot';
 
 import type { FakeRuntime } from '../scenario';
 
+const PREVIEW_HINT =
+  'Click the keys, then Translate and Insert. The real engine runs only on a phone, so here a translation is your text after a tag such as [es].';
+
+interface DemoChatProps {
+  runtime: FakeRuntime;
+  hasHint: boolean;
+}
+
 /** Another app's chat screen, with the real keyboard root under it. */
-export function DemoChat({ runtime }: { runtime: FakeRuntime }): ReactElement {
+export function DemoChat({ runtime, hasHint }: DemoChatProps): ReactElement {
   const { inputMethod } = runtime.services;
   const { session, field, sentMessages, keyboardHeight } = useStore(inputMethod.store);
   const isMasked = session !== null && isPasswordField(session.fieldType);
@@ -25,6 +33,11 @@ export function DemoChat({ runtime }: { runtime: FakeRuntime }): ReactElement {
         className="flex-1 justify-end gap-2 overflow-hidden px-3"
         onPress={() => inputMethod.hideKeyboard()}
       >
+        {hasHint && (
+          <AppText variant="secondary" className="mb-auto px-3 pt-5 text-center">
+            {PREVIEW_HINT}
+          </AppText>
+        )}
         <AppText variant="message" className="self-start rounded-2xl bg-card px-3 py-2">
           ¿Nos vemos mañana en el mercado?
         </AppText>

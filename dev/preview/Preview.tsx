@@ -5,9 +5,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { router, type Href } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { RuntimeProvider } from '@/contexts/runtime';
 import { ThemeProvider } from '@/contexts/theme';
 import { HostRoot } from '@/screens/root/HostRoot';
@@ -16,6 +15,8 @@ import type { FakeRuntime } from '../scenario';
 import { Controls } from './Controls';
 import { DemoChat } from './DemoChat';
 import { DemoNotes } from './DemoNotes';
+import { LanguageScope } from './LanguageScope';
+import { PaneBar } from './PaneBar';
 import { PANES, type Pane } from './previewOptions';
 
 const MIN_WIDE_WINDOW_WIDTH = 1140;
@@ -52,7 +53,7 @@ export function Preview({ runtime, initialPane }: PreviewProps): ReactElement | 
 
   const contentByPane: Record<Pane, ReactElement> = {
     app: hostApp,
-    chat: <DemoChat runtime={runtime} />,
+    chat: <DemoChat runtime={runtime} hasHint={isWide} />,
     notes: <DemoNotes runtime={runtime} />,
     controls: <Controls runtime={runtime} />,
   };
@@ -64,33 +65,22 @@ export function Preview({ runtime, initialPane }: PreviewProps): ReactElement | 
 
   return (
     <RuntimeProvider runtime={runtime}>
-      <ThemeProvider className="flex-1 bg-[#0C0C10]">
-        <View role="tablist" className="h-6 flex-row justify-center">
-          {(isWide ? (['chat', 'notes'] as const) : PANES).map((pane) => (
-            <Pressable
-              key={pane}
-              testID={`pane-${pane}`}
-              className="justify-center px-3"
-              onPress={() => setActivePane(pane)}
-            >
-              <AppText variant="caption" color={visiblePanes.includes(pane) ? 'link' : 'muted'}>
-                {pane}
-              </AppText>
-            </Pressable>
-          ))}
-        </View>
-        <View className={`flex-1 flex-row justify-center ${isWide ? 'items-center gap-6' : ''}`}>
-          {PANES.map((pane) => (
-            <View
-              key={pane}
-              testID={`${pane}-content`}
-              className={`overflow-hidden bg-background ${paneClasses} ${visiblePanes.includes(pane) ? '' : 'hidden'}`}
-            >
-              {contentByPane[pane]}
-            </View>
-          ))}
-        </View>
-      </ThemeProvider>
+      <LanguageScope>
+        <ThemeProvider className="flex-1 bg-[#0C0C10]">
+          <PaneBar isWide={isWide} visiblePanes={visiblePanes} onSelectPane={setActivePane} />
+          <View className={`flex-1 flex-row justify-center ${isWide ? 'gap-6 pb-4' : ''}`}>
+            {PANES.map((pane) => (
+              <View
+                key={pane}
+                testID={`${pane}-content`}
+                className={`overflow-hidden bg-background ${paneClasses} ${visiblePanes.includes(pane) ? '' : 'hidden'}`}
+              >
+                {contentByPane[pane]}
+              </View>
+            ))}
+          </View>
+        </ThemeProvider>
+      </LanguageScope>
     </RuntimeProvider>
   );
 }

@@ -1,8 +1,9 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
 import { advanceTime } from '@test/support/advanceTime';
 import { pressControl } from '@test/support/pressControl';
 import { renderSelection } from '@test/support/renderSelection';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { createFakeRuntime } from '../../dev/scenario';
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './advanceTime';
 
 /** A sheet mounts in the animation frame after the render that opens it. */
-const SHEET_MOUNT_DELAY_MS = 50;
+export const SHEET_MOUNT_DELAY_MS = 50;
 
 export async function waitForSheet() {
   await advanceTime(SHEET_MOUNT_DELAY_MS);

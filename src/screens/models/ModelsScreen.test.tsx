@@ -12,13 +12,19 @@ function searchLanguages(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search 59 languages'), query);
 }
 
-test('a download shows its progress state and then adds to the total size', async () => {
+test('a running download is shown in its row', async () => {
   const { services } = await renderHostApp('/models');
   services.translator.downloadDelayMs = 1000;
 
   await pressControl('Download Arabic');
+
   expect(screen.getByText('Downloading…')).toBeOnTheScreen();
-  await advanceTime(1000);
+});
+
+test('a finished download adds to the total size', async () => {
+  await renderHostApp('/models');
+
+  await pressControl('Download Arabic');
 
   expect(screen.getByText('On this phone · about 60 MB')).toBeOnTheScreen();
 });

@@ -24,9 +24,14 @@ async function addPair(target: string) {
   await pressControl('Save');
 }
 
+test('an empty list asks for a pair', async () => {
+  await renderHostApp('/pairs', { pairs: [] });
+
+  expect(screen.getByText('No saved pairs; add one')).toBeOnTheScreen();
+});
+
 test('the first pair is proposed from the downloaded model', async () => {
   const runtime = await renderHostApp('/pairs', { pairs: [] });
-  expect(screen.getByText('No saved pairs; add one')).toBeOnTheScreen();
 
   await pressControl('Choose languages');
   await pressControl('Save');
