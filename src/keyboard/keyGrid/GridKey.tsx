@@ -65,6 +65,8 @@ export const GridKey = memo(function GridKey({
 
   return (
     <View
+      // It has no classes, and NativeWind would process its `style` at each press.
+      cssInterop={false}
       testID={`key-${getKeyId(gridKey)}`}
       accessible
       role="button"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
 interface KeyLabelProps {
@@ -16,11 +16,13 @@ export function KeyLabel({
   fontSize,
   className = 'text-foreground',
 }: KeyLabelProps): ReactElement {
+  // Shift changes every label, and a new `style` would make NativeWind resolve its classes again.
+  const style = useMemo(() => ({ fontSize }), [fontSize]);
   return (
     <Text
       allowFontScaling={false}
       className={`-mx-4 select-none self-stretch text-center ${className}`}
-      style={{ fontSize }}
+      style={style}
     >
       {label}
     </Text>

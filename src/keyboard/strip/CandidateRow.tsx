@@ -10,6 +10,7 @@ import { CandidateButton } from './CandidateButton';
 
 /** The row renders at each keystroke. The rest of the candidates are in the expanded panel. */
 const ROW_CANDIDATE_COUNT = 10;
+const ROW_STYLE = { direction: 'ltr' } as const;
 
 export function CandidateRow(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function CandidateRow(): ReactElement {
     <>
       <ScrollView
         ref={scrollRef}
-        style={{ direction: 'ltr' }}
+        style={ROW_STYLE}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
