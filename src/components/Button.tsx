@@ -16,7 +16,7 @@ const VARIANTS = {
 } satisfies Record<string, { background: string; color: ColorToken }>;
 
 const SIZES = {
-  large: { shape: 'min-h-[50px] gap-2 rounded-xl px-4 py-2', text: 'strong', iconSize: 19 },
+  large: { shape: 'min-h-[50px] gap-2 rounded-xl px-3 py-2', text: 'strong', iconSize: 19 },
   small: { shape: 'min-h-[34px] gap-1.5 rounded-full px-3.5 py-1', text: 'label', iconSize: 16 },
 } as const;
 
