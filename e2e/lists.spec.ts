@@ -41,7 +41,9 @@ const DISMISSALS = {
   'its Close button': (page: Page) => clickSheetButton(page, 'Close'),
   async 'the backdrop'(page: Page) {
     await getTopSheet(page).hover();
-    await page.mouse.click(180, 60);
+    // Unlike a click at a coordinate, this waits until the top backdrop receives pointer events.
+    const backdrops = page.locator('[aria-label="Close"]:not([role="dialog"] *)');
+    await backdrops.last().click({ position: { x: 180, y: 36 } });
   },
   async 'a swipe'(page: Page) {
     await dragVertically(page, getTopSheet(page).getByRole('heading'), 280);
