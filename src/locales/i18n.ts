@@ -5,7 +5,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { UiLanguage } from '@/constants/languages';
 
-import { en } from './en/catalog';
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
