@@ -19,16 +19,6 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   return false;
 }
 
-/** Returns the first `maxLength` graphemes of `text` without segmenting the rest. */
-export function takeGraphemes(text: string, maxLength: number): string {
-  const graphemes: string[] = [];
-  for (const grapheme of splitGraphemes(text.slice(0, maxLength * MAX_GRAPHEME_CODE_UNITS))) {
-    if (graphemes.length === maxLength) break;
-    graphemes.push(grapheme);
-  }
-  return graphemes.join('');
-}
-
 /** Returns the last grapheme of `text`, or `''` if `text` is empty. */
 export function getLastGrapheme(text: string): string {
   // A boundary depends on the preceding characters (flags pair up from the left), so
