@@ -5,6 +5,8 @@ import { hasAutocorrect, type SuggestionLanguage } from '@/domain/spelling/spell
 import { createContractions } from './contractions';
 import type { IsCorrect } from './dictionary';
 import type { WordFrequencies } from './encodeWordTrie';
+import { findConfusableNames } from './firstNames';
+import { createInflections } from './inflections';
 import { readOffensiveWords } from './offensiveWords';
 import { readFrequencies, readRareEnglishWords } from './readFrequencies';
 import { getSupplementaryWords } from './supplementaryWords';
@@ -15,6 +17,8 @@ const MIN_SHORT_WORD_FREQUENCIES: Record<number, number> = { 1: 1e-3, 2: 2e-5, 3
 const MIN_SUGGESTION_FREQUENCY = 6e-7;
 /** Subtitles repeat their characters' names far more often than messages do. */
 const NAME_FREQUENCY_FACTOR = 0.2;
+/** Shorter capitalized entries are mostly titles and chemical symbols. */
+const MIN_NAME_LENGTH = 3;
 /** A shorter word that the dictionary rejects is usually a fragment or a scanning error. */
 const MIN_INFORMAL_WORD_LENGTH = 4;
 const MIN_INFORMAL_WORD_FREQUENCY = 5e-7;
@@ -25,15 +29,15 @@ function selectCorrectWords(
   sourceWords: WordFrequencies,
   isCorrect: IsCorrect,
 ): WordFrequencies {
-  // German capitalizes every noun, so a capital does not indicate a name.
-  const capitalizedFactor = languageCode === 'de' ? 1 : NAME_FREQUENCY_FACTOR;
   const words: WordFrequencies = new Map();
-
   for (const [sourceWord, sourceFrequency] of sourceWords) {
     const word = [sourceWord, capitalizeWord(sourceWord, languageCode)].find(isCorrect);
-    const frequency = sourceFrequency * (word === sourceWord ? 1 : capitalizedFactor);
-    if (word && frequency >= (MIN_SHORT_WORD_FREQUENCIES[word.length] ?? 0))
-      words.set(word, frequency);
+    if (!word) continue;
+    // German capitalizes every noun, so a capital does not indicate a name.
+    const isName = word !== sourceWord && languageCode !== 'de';
+    if (isName && word.length < MIN_NAME_LENGTH) continue;
+    const frequency = sourceFrequency * (isName ? NAME_FREQUENCY_FACTOR : 1);
+    if (frequency >= (MIN_SHORT_WORD_FREQUENCIES[word.length] ?? 0)) words.set(word, frequency);
   }
   return words;
 }
@@ -70,6 +74,7 @@ export function collectWords(
     words.set(word, Math.max(frequency, words.get(word) ?? 0));
   };
 
+  createInflections(languageCode, words, isCorrect).forEach(addWord);
   getSupplementaryWords(languageCode, sourceWords).forEach(addWord);
   // Some hosts, such as `didn`, are words only in the source lists.
   createContractions(languageCode, new Map([...sourceWords, ...words]), isCorrect).forEach(addWord);
@@ -78,6 +83,7 @@ export function collectWords(
   if (hasAutocorrect(languageCode)) {
     const unrankedWords = [
       ...findInformalWords(sourceWords, words),
+      ...findConfusableNames(languageCode, words),
       ...readOffensiveWords(languageCode),
     ];
     unrankedWords.forEach((word) => addWord(0, word));

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 
-import { SUGGESTION_LANGUAGES } from '@/domain/spelling/spellingLanguages';
+import { AUTOCORRECT_LANGUAGES, SUGGESTION_LANGUAGES } from '@/domain/spelling/spellingLanguages';
 
 const PROCESS_COUNT = 4;
 
@@ -10,8 +10,10 @@ const PROCESS_COUNT = 4;
  * The parent exits after its children, and fails if one of them does.
  */
 export function generateWordLists(): void {
+  // The large lists come first, which spreads them over the processes.
+  const orderedLanguages = [...new Set([...AUTOCORRECT_LANGUAGES, ...SUGGESTION_LANGUAGES])];
   for (let processIndex = 0; processIndex < PROCESS_COUNT; processIndex += 1) {
-    const languageCodes = SUGGESTION_LANGUAGES.filter(
+    const languageCodes = orderedLanguages.filter(
       (_, index) => index % PROCESS_COUNT === processIndex,
     );
     fork(path.join(__dirname, 'wordListProcess.ts'), languageCodes).on('exit', (exitCode) => {

@@ -18,7 +18,7 @@ const OFFENSIVE_PATTERNS: Record<SuggestionLanguage, RegExp> = {
   da: /^(luder|kneppe|røvhul|fisse|kælling|perker|neger|lorte|pik(ken)?$)/,
   de: /^(ge|ver)?fick|schei(ß|ss)|arschl|^arsch|^fotze|^huren?($|s)|^wichs|^schlampen?$|^nutten?$|^neger|^schwuchtel/,
   el: /^(γαμ[ωώηήι](?!λ)|γάμησ|μαλ[αά]κ(ας?|ες|ία|ίες)$|πουτ[αά]ν|πο[υύ]στ|σκατ|μουν[ίι]|αρχ[ίι]δ|καρι[όο]λ|κ[ωώ]λο|πο[υύ]τσ|αράπη)/,
-  en: /^(arse(hole)?s?|asses|(dumb|jack|smart|fat)ass(es)?|bastards?|blowjobs?|boob(s|ies)|chinks?|cocksuck\w*|cunts?|dick(s|heads?)|dildos?|douche\w*|dykes?|fag(got)?s?|gooks?|handjobs?|hookers|japs?|kikes?|negro(es)?|piss\w*|pricks?|pussies|rap(ed|es|ists)|retard(s|ed)?|skanks?|slut\w*|spics?|trann(y|ies)|twats?|wank\w*|wetbacks?|whor(e\w*|ing)|wops?|\w*shit(s|e|t\w+|head\w*|hole\w*|load\w*|less)?)$/,
+  en: /^(arse(hole)?s?|asses|(dumb|jack|smart|fat)ass(es)?|bastards?|blowjobs?|boob(s|ies)|bugger\w*|chinks?|coolies?|dago(e?s)?|goddamn\w*|golliwogs?|gyp(ped|ping|s)?|hebes?|homos?|honk(y|ies)|krauts?|mongoloids?|mulatto\w*|orgasm\w*|penises|poofters?|redskins?|sodomi\w*|squaws?|wogs?|yids?|cocksuck\w*|cunts?|dick(s|heads?)|dildos?|douche\w*|dykes?|fag(got)?s?|gooks?|handjobs?|hookers|japs?|kikes?|negro(es)?|piss\w*|pricks?|pussies|rap(ed|es|ists)|retard(s|ed)?|skanks?|slut\w*|spics?|trann(y|ies)|twats?|wank\w*|wetbacks?|whor(e\w*|ing)|wops?|\w*shit(s|e|t\w+|head\w*|hole\w*|load\w*|less)?)$/,
   eo: /^(fik(?!s)|merd|putin|kac[oa]|piĉ)/,
   es: /^(put[ao]s?|putita|mierdas?|jod(e[rns]?|id[ao]s?|iendo|an?|as|ió|er[lmt]\w+)|jódete|foll(ar\w*|ando|ad[ao]|[oóéa])|coños?|cabr(ón|ona|ones)|pendej\w+|maric(as?|ón|ones)|gilipoll\w+|ching\w+|pollas?|vergas?|zorras?|cojones|culos?|tetas|sudacas?|cag(ar|o|ada|ado))$/,
   et: /^(pers[es]|sit[at]|munn|türa|vitt|lits(i|id)?$|hoor(a|ad)?$|kepp(i|ida)$|pede(d|rast)?$|neeg[er])/,
@@ -71,6 +71,7 @@ export function findOffensiveWords(
   const listedWords = new Set(readOffensiveWords(languageCode));
   const isOffensive = (word: string): boolean =>
     listedWords.has(word) ||
+    listedWords.has(word.replace(/s$/, '')) ||
     INTERNATIONAL_PATTERN.test(word) ||
     OFFENSIVE_PATTERNS[languageCode].test(word);
 

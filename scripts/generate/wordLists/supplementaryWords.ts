@@ -19,7 +19,7 @@ const EVERYDAY_FREQUENCY = 3e-5;
 const INTERNATIONAL_WORDS: SupplementaryWords = {
   everyday: 'ok haha wifi email online app selfie emoji',
   abbreviations:
-    'lol omg wtf btw xd xoxo xx xxx hahaha hehe hihi ah oh eh uh hm hmm hmmm mmm ahh ohh mr mrs dr dev wow hey bye okay sorry ' +
+    'lol omg wtf btw xd xoxo xx xxx hahaha hehe hihi ah oh eh uh hm hmm hmmm mmm ahh ohh dev wow hey bye okay sorry ' +
     'cool like likes link chat post www http https com pdf gif sms url usb gps tv pc km kg cm mm ' +
     'ml min whatsapp insta instagram tiktok youtube google facebook zoom iphone android covid',
 };
@@ -35,7 +35,7 @@ const SUPPLEMENTARY_WORDS: Partial<Record<SuggestionLanguage, SupplementaryWords
     everyday:
       "lol gonna wanna gotta kinda sorta dunno gimme lemme yeah yep yup nope nah o'clock ma'am y'all texting texted apps emails",
     abbreviations:
-      'afaik aka asap aww awww bae bc bday bf bff brb bro bruh congrats convo cos coz cuz cya dm dms ' +
+      'mr mrs ms dr st afaik aka asap aww awww bae bc bday bf bff brb bro bruh congrats convo cos coz cuz cya dm dms ' +
       'eta fav fave fb fomo fr ftw fwiw fyi gf gg gn gtg hbu hmu idc idk ikr ily imho imma imo irl jk ' +
       'kk lil lmao lmfao lmk luv meh msg nbd ngl np nvm obv ofc oof omw outta pic pics plz pls ppl ' +
       'prob probs rly rn rofl smh soo sooo sry sup sus tbd tbf tbh tho thru thx til tmr tmrw tryna ' +

@@ -3,6 +3,7 @@ import type { GetKeyDistance } from './keyDistance';
 import { APOSTROPHE, getBareSpelling } from './letters';
 import type { Candidate } from './searchCandidates';
 import type { SuggestionLanguage } from './spellingLanguages';
+import type { GetWholeWordCost } from './wholeWordCost';
 import { UNREACHABLE_COST, type ListedForm } from './wordTrie';
 
 export interface AutocorrectionInput {
@@ -15,6 +16,7 @@ export interface AutocorrectionInput {
   corrections: readonly Candidate[];
   languageCode: SuggestionLanguage;
   getKeyDistance: GetKeyDistance;
+  getWholeWordCost: GetWholeWordCost;
 }
 
 interface AutocorrectPolicy {
@@ -24,37 +26,47 @@ interface AutocorrectPolicy {
   maxSlipCost: number;
   /** The same limit for an `other` error, which often is just another inflection. */
   maxMisspellingCost: number;
+  /** The share of the whole-word costs that counts. They describe English misspellings. */
+  wholeWordWeight: number;
   /** Capitals that grammar requires. Those of names are suggested but never forced. */
   requiredCapital?: RegExp;
 }
 
 const DEFAULT_POLICY: AutocorrectPolicy = {
-  minMargin: 21,
-  maxSlipCost: 195,
+  minMargin: 20,
+  maxSlipCost: 220,
   maxMisspellingCost: 130,
+  wholeWordWeight: 0,
 };
 
 const POLICY_OVERRIDES: Partial<Record<SuggestionLanguage, Partial<AutocorrectPolicy>>> = {
-  de: { minMargin: 23, requiredCapital: /^\p{Lu}/u },
+  de: { minMargin: 24, requiredCapital: /^\p{Lu}/u },
   // The English list holds a whole dictionary, so an unlisted word is almost always an error.
-  en: { maxSlipCost: 240, maxMisspellingCost: 190, requiredCapital: /^I$|^I'/ },
+  en: {
+    minMargin: 22,
+    maxSlipCost: 240,
+    maxMisspellingCost: 190,
+    wholeWordWeight: 0.55,
+    requiredCapital: /^I$|^I'/,
+  },
   // Many frequent French words are one key apart: le, me, de, se, ce.
-  fr: { minMargin: 29, maxSlipCost: 185 },
+  fr: { minMargin: 27, maxSlipCost: 210 },
 };
 
 /** On a touch screen, mechanical errors are more frequent than the error model assumes. */
 const ERROR_DISCOUNTS: Record<ErrorKind, number> = {
-  marks: 20,
-  neighborKey: 22,
-  transposition: 5,
-  doubling: 5,
+  marks: 29,
+  neighborKey: 34,
+  transposition: 12,
+  doubling: 12,
   other: 0,
 };
 
 /** One error, with room for a missing diacritic. */
 const MAX_ERROR_COST = 70;
-/** About the 3,000 most frequent words. */
-const MAX_SENTENCE_START_COST = 108;
+/** About the 1,500 most frequent words. */
+export const MAX_SENTENCE_START_COST = 98;
+/** Added to `minMargin` for an `other` error. */
 const EXTRA_MISSPELLING_MARGIN = 8;
 /** The restored form must be over 100 times as frequent as the typed one. */
 const MIN_RESTORATION_MARGIN = 40;
@@ -84,24 +96,39 @@ function removesMarks(lowercaseWord: string, word: string): boolean {
 }
 
 /** An unlisted name is likelier than a typo for a rare word or for another name. */
-function isCommonSentenceStart({ word, totalCost, errorCost }: Candidate): boolean {
-  return word === word.toLowerCase() && totalCost - errorCost <= MAX_SENTENCE_START_COST;
+function isLikelierThanName(
+  { word, totalCost, errorCost }: Candidate,
+  errorKind: ErrorKind,
+  { requiredCapital }: AutocorrectPolicy,
+): boolean {
+  const isLowercase = word === word.toLowerCase();
+  if (errorKind === 'marks') return isLowercase || Boolean(requiredCapital?.test(word));
+  return isLowercase && totalCost - errorCost <= MAX_SENTENCE_START_COST;
 }
 
 function correctUnlistedWord(
-  { lowercaseWord, isCapitalized, corrections, getKeyDistance }: AutocorrectionInput,
-  { minMargin, maxSlipCost, maxMisspellingCost }: AutocorrectPolicy,
+  {
+    lowercaseWord,
+    isCapitalized,
+    corrections,
+    getKeyDistance,
+    getWholeWordCost,
+  }: AutocorrectionInput,
+  policy: AutocorrectPolicy,
 ): string | null {
+  const { minMargin, maxSlipCost, maxMisspellingCost, wholeWordWeight } = policy;
   const [best, runnerUp] = corrections
     .map((candidate) => {
       const errorKind = classifyError(lowercaseWord, candidate.word.toLowerCase(), getKeyDistance);
-      return { ...candidate, errorKind, score: candidate.totalCost - ERROR_DISCOUNTS[errorKind] };
+      const wholeWordCost = getWholeWordCost(candidate.word) * wholeWordWeight;
+      const score = candidate.totalCost + wholeWordCost - ERROR_DISCOUNTS[errorKind];
+      return { ...candidate, errorKind, score };
     })
     .sort((first, second) => first.score - second.score);
   if (!best || best.errorCost > MAX_ERROR_COST || removesMarks(lowercaseWord, best.word))
     return null;
 
-  if (isCapitalized && best.errorKind !== 'marks' && !isCommonSentenceStart(best)) return null;
+  if (isCapitalized && !isLikelierThanName(best, best.errorKind, policy)) return null;
 
   const margin = (runnerUp?.score ?? Infinity) - best.score;
   const isCertain =

@@ -1,21 +1,20 @@
 import { applyCasing, detectCasing } from './casing';
-import { chooseAutocorrection } from './chooseAutocorrection';
 import { createErrorModel } from './errorModel';
+import { findAutocorrection } from './findAutocorrection';
 import { findCompletions, findCorrections } from './findCandidates';
 import { createKeyDistance, type LetterRows } from './keyDistance';
 import { APOSTROPHE } from './letters';
 import { orderSuggestions, SUGGESTION_COUNT } from './orderSuggestions';
 import { findRespellings } from './respellings';
-import { rankCandidates, type Candidate } from './searchCandidates';
+import { rankCandidates } from './searchCandidates';
 import type { Speller, SpellingResult } from './speller';
-import { hasAutocorrect, type SuggestionLanguage } from './spellingLanguages';
-import { decodeWordTrie, findListedForms, type WordList } from './wordTrie';
+import type { SuggestionLanguage } from './spellingLanguages';
+import { createWholeWordCost } from './wholeWordCost';
+import { decodeWordTrie, type WordList } from './wordTrie';
 
 /** Longer than any word in the lists. */
 const MAX_WORD_LENGTH = 40;
 const TYPOGRAPHIC_APOSTROPHE = '’';
-/** An elided prefix, a possessive ending or a quotation mark. */
-const CLITIC_PATTERN = /^(\p{L}|qu)?'|'s?$/gu;
 
 export function createSpeller(
   languageCode: SuggestionLanguage,
@@ -29,34 +28,6 @@ export function createSpeller(
 
   function isInoffensive(word: string): boolean {
     return !offensiveWords.has(word.toLocaleLowerCase(languageCode));
-  }
-
-  function findAutocorrection(
-    lowercaseWord: string,
-    corrections: Candidate[],
-    isCapitalized: boolean,
-  ): string | null {
-    if (!hasAutocorrect(languageCode) || !isInoffensive(lowercaseWord)) return null;
-
-    // The list cannot hold every possessive and elision, so a listed stem is accepted.
-    const listedForms = findListedForms(trie, lowercaseWord, languageCode);
-    const stemForms = findListedForms(
-      trie,
-      lowercaseWord.replace(CLITIC_PATTERN, ''),
-      languageCode,
-    );
-    if (listedForms.length === 0 && stemForms.length > 0) return null;
-
-    // Offensive words compete too, so that a mistyped one does not become an unrelated word.
-    const word = chooseAutocorrection({
-      lowercaseWord,
-      isCapitalized,
-      listedForms,
-      corrections,
-      languageCode,
-      getKeyDistance,
-    });
-    return word !== null && isInoffensive(word) ? word : null;
   }
 
   function checkWord(word: string, context: { isSentenceStart: boolean }): SpellingResult {
@@ -79,14 +50,29 @@ export function createSpeller(
       ...findCorrections(trie, editCosts),
     ]);
 
+    const getWholeWordCost = createWholeWordCost(lowercaseWord, casing === 'lowercase');
+
     // Any other casing marks a name or an acronym.
     const isCorrectable =
       casing === 'lowercase' || (casing === 'capitalized' && context.isSentenceStart);
     const correctedWord = isCorrectable
-      ? findAutocorrection(lowercaseWord, corrections, casing === 'capitalized')
+      ? findAutocorrection(trie, isInoffensive, {
+          lowercaseWord,
+          isCapitalized: casing === 'capitalized',
+          corrections,
+          languageCode,
+          getKeyDistance,
+          getWholeWordCost,
+        })
       : null;
     const autocorrection = correctedWord && formatWord(correctedWord);
-    const suggestions = orderSuggestions({ lowercaseWord, correctedWord, corrections, completions })
+    const suggestions = orderSuggestions({
+      lowercaseWord,
+      getWholeWordCost,
+      correctedWord,
+      corrections,
+      completions,
+    })
       .filter(isInoffensive)
       .map(formatWord);
 

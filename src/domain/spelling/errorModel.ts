@@ -1,5 +1,11 @@
 import { MAX_ADJACENT_DISTANCE, MAX_DIAGONAL_DISTANCE, type GetKeyDistance } from './keyDistance';
-import { APOSTROPHE, areSimilarConsonants, isVowel, stripDiacritics } from './letters';
+import {
+  APOSTROPHE,
+  areOftenConfused,
+  areSimilarConsonants,
+  isVowel,
+  stripDiacritics,
+} from './letters';
 
 /** The cost of each typing or spelling error, in the unit of word costs (see `COST_SCALE`). */
 export const EDIT_COSTS = {
@@ -7,24 +13,36 @@ export const EDIT_COSTS = {
   wrongDiacritic: 30,
   adjacentKey: 50,
   diagonalKey: 52,
+  /** See `CONFUSED_LETTERS`. */
+  confusedLetter: 40,
   wrongVowel: 54,
-  similarConsonant: 58,
+  similarConsonant: 62,
   wrongLetter: 84,
   missingApostrophe: 10,
-  missingDouble: 26,
-  missingVowel: 34,
-  missingConsonant: 46,
-  extraDouble: 42,
+  /** The search relies on this being the lowest cost of an omitted or transposed letter. */
+  missingDouble: 30,
+  missingVowel: 36,
+  /** See `WEAK_CONSONANTS`. */
+  missingWeakConsonant: 40,
+  missingConsonant: 48,
+  extraDouble: 37,
   extraApostrophe: 40,
-  extraVowel: 58,
-  extraAdjacentKey: 62,
+  /** See `ENDING_LETTERS`. */
+  extraEnding: 48,
+  extraVowel: 60,
+  extraAdjacentKey: 57,
   extraLetter: 68,
   transposition: 44,
   /** See `RESPELLING_RULES`. */
   respelling: 30,
   /** Added to an error in the first letter, which people rarely misspell. */
-  firstLetter: 20,
+  firstLetter: 24,
 };
+
+/** Often silent, or hard to hear in a cluster. */
+const WEAK_CONSONANTS = 'hnrtw';
+/** At the end of a word, these are often silent or an inflection. */
+const ENDING_LETTERS = 'es';
 
 /** Keeps edits away from the symbol that ends a word. */
 const NON_LETTER_COST = 255;
@@ -65,6 +83,8 @@ export function createErrorModel(
     const previousLetter = typedLetters[index - 1];
     if (letter === previousLetter) return EDIT_COSTS.extraDouble;
     if (letter === APOSTROPHE) return EDIT_COSTS.extraApostrophe;
+    if (index === typedLetters.length - 1 && ENDING_LETTERS.includes(letter))
+      return EDIT_COSTS.extraEnding;
     if (isVowel(stripDiacritics(letter))) return EDIT_COSTS.extraVowel;
     const isBesideNeighbor = [previousLetter, typedLetters[index + 1]].some(
       (neighbor) => neighbor && getKeyDistance(letter, neighbor) <= MAX_ADJACENT_DISTANCE,
@@ -85,6 +105,7 @@ export function createErrorModel(
 function getOmissionCost(letter: string): number {
   if (letter === '') return NON_LETTER_COST;
   if (letter === APOSTROPHE) return EDIT_COSTS.missingApostrophe;
+  if (WEAK_CONSONANTS.includes(letter)) return EDIT_COSTS.missingWeakConsonant;
   return isVowel(stripDiacritics(letter)) ? EDIT_COSTS.missingVowel : EDIT_COSTS.missingConsonant;
 }
 
@@ -98,6 +119,7 @@ function getSubstitutionCost(typedLetter: string, letter: string, keyDistance: n
   const cost = Math.min(
     keyDistance <= MAX_ADJACENT_DISTANCE ? EDIT_COSTS.adjacentKey : EDIT_COSTS.wrongLetter,
     keyDistance <= MAX_DIAGONAL_DISTANCE ? EDIT_COSTS.diagonalKey : EDIT_COSTS.wrongLetter,
+    areOftenConfused(typedBase, base) ? EDIT_COSTS.confusedLetter : EDIT_COSTS.wrongLetter,
     isVowel(typedBase) && isVowel(base) ? EDIT_COSTS.wrongVowel : EDIT_COSTS.wrongLetter,
     areSimilarConsonants(typedBase, base) ? EDIT_COSTS.similarConsonant : EDIT_COSTS.wrongLetter,
   );

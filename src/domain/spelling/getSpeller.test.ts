@@ -60,6 +60,9 @@ describe('suggestions', () => {
     ['two errors', 'neccesary', 'necessary'],
     ['a spelling by sound', 'fotograph', 'photograph'],
     ['a missed plural rule', 'storys', 'stories'],
+    ['a regular ending on an irregular verb', 'bringed', 'brought'],
+    ['a doubled consonant in such an ending', 'forbidded', 'forbade'],
+    ['a rare word', 'transmissable', 'transmissible'],
   ])('corrects %s', (_, word, expected) => {
     expect(checkWord(word).suggestions[0]).toBe(expected);
   });
@@ -129,12 +132,14 @@ describe('autocorrection', () => {
     ['definately', 'en', 'definitely'],
     ['dont', 'en', "don't"],
     ['cant', 'en', "can't"],
+    ['im', 'en', "I'm"],
     ['i', 'en', 'I'],
     ["i'm", 'en', "I'm"],
     ['manana', 'es', 'mañana'],
     ['cest', 'fr', "c'est"],
     ['nao', 'pt', 'não'],
     ['haus', 'de', 'Haus'],
+    ['caminábamps', 'es', 'caminábamos'],
   ])('replaces %s in %s with %s', (word, languageCode, expected) => {
     expect(checkWord(word, languageCode).autocorrection).toBe(expected);
   });
@@ -147,6 +152,18 @@ describe('autocorrection', () => {
 
   test('corrects a capitalized word at the start of a sentence', () => {
     expect(checkWord('Teh', 'en', true).autocorrection).toBe('The');
+  });
+
+  test('corrects a lowercase slip that spells a first name', () => {
+    expect(checkWord('evey').autocorrection).toBe('every');
+  });
+
+  test('restores the apostrophe of a capitalized contraction at the start of a sentence', () => {
+    expect(checkWord('Im', 'en', true).autocorrection).toBe("I'm");
+  });
+
+  test('does not add an accent to a name at the start of a sentence', () => {
+    expect(checkWord('Hernandez', 'es', true).autocorrection).toBeNull();
   });
 
   test.each([
@@ -170,7 +187,7 @@ describe('autocorrection', () => {
     expect(checkWord(word, languageCode).autocorrection).toBeNull();
   });
 
-  test.each(['Jaume', 'Melisa'])(
+  test.each(['Jaume', 'Melisa', 'Jen'])(
     'leaves the name %s unchanged at the start of a sentence',
     (name) => {
       expect(checkWord(name, 'en', true).autocorrection).toBeNull();

@@ -9,10 +9,13 @@ const BASE_LETTERS: Record<string, string> = {
 
 const VOWELS = 'aeiouyаеиоуыэюяієαεηιουω';
 
-/** Consonants that sound alike, and so are confused in spelling. */
+/** Letters that spell the same sound in many words. */
+const CONFUSED_LETTERS = ['ae', 'ao', 'ei', 'iy', 'ck', 'cs', 'sz', 'fv', 'mn', 'uw', 'ао', 'еи'];
+
+/** Consonants that sound alike, and are confused less often. */
 // prettier-ignore
 const SIMILAR_CONSONANTS = [
-  'csz', 'ckq', 'sx', 'cx', 'cst', 'gj', 'gk', 'gq', 'bp', 'bv', 'fv', 'vw', 'uw', 'dt', 'mn', 'lr',
+  'cz', 'ckq', 'csx', 'cst', 'gj', 'gk', 'gq', 'bp', 'bv', 'vw', 'dt', 'lr',
   'бп', 'вф', 'гк', 'дт', 'жшщ', 'зс', 'ьъ',
 ];
 
@@ -33,8 +36,14 @@ export function isVowel(baseLetter: string): boolean {
   return baseLetter !== '' && VOWELS.includes(baseLetter);
 }
 
+function shareGroup(groups: readonly string[], firstLetter: string, secondLetter: string): boolean {
+  return groups.some((group) => group.includes(firstLetter) && group.includes(secondLetter));
+}
+
+export function areOftenConfused(firstLetter: string, secondLetter: string): boolean {
+  return shareGroup(CONFUSED_LETTERS, firstLetter, secondLetter);
+}
+
 export function areSimilarConsonants(firstLetter: string, secondLetter: string): boolean {
-  return SIMILAR_CONSONANTS.some(
-    (group) => group.includes(firstLetter) && group.includes(secondLetter),
-  );
+  return shareGroup(SIMILAR_CONSONANTS, firstLetter, secondLetter);
 }

@@ -1,4 +1,5 @@
 import { EDIT_COSTS } from './errorModel';
+import { restoreIrregularPast } from './irregularVerbs';
 import type { Candidate } from './searchCandidates';
 import type { SuggestionLanguage } from './spellingLanguages';
 import { findListedForms, UNREACHABLE_COST, type WordTrie } from './wordTrie';
@@ -22,6 +23,8 @@ const RESPELLING_RULES: Partial<Record<SuggestionLanguage, RespellingRule[]>> = 
     [/^wh/, 'w'],
     [/^w(?!h)/, 'wh'],
     [/fe?s$/, 'ves'],
+    [/er(?=s?$)/, 'or'],
+    [/e?abl/, 'ibl'],
     [/icly$/, 'ically'],
     [/(sh|ch|c|ss?)i?[ou]n/, 'tion'],
     [/f/, 'ph'],
@@ -44,8 +47,12 @@ export function findRespellings(
   lowercaseWord: string,
   languageCode: SuggestionLanguage,
 ): Candidate[] {
-  return (RESPELLING_RULES[languageCode] ?? [])
-    .map(([pattern, replacement]) => lowercaseWord.replace(pattern, replacement))
+  const respellings = (RESPELLING_RULES[languageCode] ?? []).map(([pattern, replacement]) =>
+    lowercaseWord.replace(pattern, replacement),
+  );
+  if (languageCode === 'en') respellings.push(restoreIrregularPast(lowercaseWord));
+
+  return respellings
     .filter((word) => word !== lowercaseWord)
     .flatMap((word) => findListedForms(trie, word, languageCode))
     .filter(({ wordCost }) => wordCost < UNREACHABLE_COST)

@@ -17,15 +17,21 @@ export interface SearchOptions {
   includesCompletions: boolean;
   /** The search is exhaustive at least this far behind the best candidate. */
   minMargin: number;
+  /** The result of a narrower search. It is part of the result, and bounds this search. */
+  knownCandidates?: Candidate[];
 }
 
-/** A search that finds too little is repeated with the next limit on `totalCost`. */
-const COST_LIMITS = [150, 210, 330];
+/** Every word up to this `totalCost` is searched, however good the best one is, to fill the strip. */
+const MIN_COST_LIMIT = 150;
+/** A rare word with three errors. */
+const MAX_COST_LIMIT = 330;
 /** Bounds the time for input that resembles no word. */
-const MAX_VISIT_COUNT = 3000;
-/** One more than is shown, since a candidate can be offensive or differ only in case. */
-const CANDIDATE_COUNT = 4;
+const MAX_VISIT_COUNT = 4000;
+/** More than are shown, since candidates are reordered and can be offensive or differ only in case. */
+const CANDIDATE_COUNT = 5;
+/** See `initialErrorCost`. */
 const ERROR_LIMIT_PER_LETTER = 11;
+/** The cost of an unfinished word, and of each letter that is still to be typed. */
 const COMPLETION_COST = 30;
 const COMPLETED_LETTER_COST = 4;
 
@@ -38,6 +44,15 @@ export function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
     );
 }
 
+/** Returns the highest `totalCost` that is still worth searching for. `candidates` are ranked. */
+function getCostLimit(candidates: readonly Candidate[], minMargin: number): number {
+  return Math.min(
+    MAX_COST_LIMIT,
+    candidates[CANDIDATE_COUNT - 1]?.totalCost ?? Infinity,
+    Math.max(MIN_COST_LIMIT, (candidates[0]?.totalCost ?? Infinity) + minMargin),
+  );
+}
+
 /**
  * Returns the most probable words, best first: a depth-first branch-and-bound search of the trie
  * under a weighted Damerau-Levenshtein distance. It runs on every keystroke without a JIT, so the
@@ -46,7 +61,13 @@ export function rankCandidates(candidates: readonly Candidate[]): Candidate[] {
 export function searchCandidates(
   trie: WordTrie,
   { substitutions, insertions, omissions }: WordEditCosts,
-  { maxErrorCost, initialErrorCost, includesCompletions, minMargin }: SearchOptions,
+  {
+    maxErrorCost,
+    initialErrorCost,
+    includesCompletions,
+    minMargin,
+    knownCandidates = [],
+  }: SearchOptions,
 ): Candidate[] {
   const { letters, symbols, levels, levelCosts, firstChildren } = trie;
   const { missingDouble, transposition, firstLetter, diagonalKey } = EDIT_COSTS;
@@ -54,11 +75,9 @@ export function searchCandidates(
     Math.min(maxErrorCost, initialErrorCost + ERROR_LIMIT_PER_LETTER * index),
   );
   const path: number[] = [];
-  let candidates: Candidate[] = [];
-  let costLimit = 0;
+  let candidates = knownCandidates;
+  let costLimit = getCostLimit(candidates, minMargin);
   let visitCount = 0;
-
-  const getBestCost = (): number => candidates[0]?.totalCost ?? Infinity;
 
   function addCandidate(node: number, depth: number, errorCost: number): void {
     const totalCost = errorCost + (getWordCost(trie, node) ?? Infinity);
@@ -70,11 +89,7 @@ export function searchCandidates(
       0,
       CANDIDATE_COUNT,
     );
-    costLimit = Math.min(
-      costLimit,
-      candidates[CANDIDATE_COUNT - 1]?.totalCost ?? Infinity,
-      Math.max(COST_LIMITS[0]!, getBestCost() + minMargin),
-    );
+    costLimit = getCostLimit(candidates, minMargin);
   }
 
   function visitCompletions(node: number, depth: number, cost: number): void {
@@ -92,22 +107,29 @@ export function searchCandidates(
     visitCount += 1;
     if (visitCount > MAX_VISIT_COUNT) return;
     const typedCosts = substitutions[index];
-    const nextTypedCosts = substitutions[index + 1];
-    const previousSymbol = symbols[node];
-    const penalty = depth === 0 ? firstLetter : 0;
-    const errorBudget = errorLimits[index]! - cost;
-
     if (!typedCosts) {
       addCandidate(node, depth, cost);
       if (includesCompletions) visitCompletions(node, depth, cost + COMPLETION_COST);
     }
 
+    const errorBudget = errorLimits[index]! - cost;
+    const nextTypedCosts = substitutions[index + 1];
+    const previousSymbol = symbols[node];
+    const penalty = depth === 0 ? firstLetter : 0;
     const endChild = firstChildren[node + 1]!;
     for (let child = firstChildren[node]!; child < endChild; child += 1) {
       let budget = costLimit - cost - levelCosts[levels[child]!]!;
       if (budget < 0) break;
       if (budget > errorBudget) budget = errorBudget;
       const symbol = symbols[child]!;
+      // Most visits can afford no error but a missing mark, so most children are rejected here.
+      if (
+        budget < missingDouble &&
+        typedCosts &&
+        typedCosts[symbol]! > budget &&
+        omissions[symbol]! > budget
+      )
+        continue;
       path[depth] = symbol;
 
       if (typedCosts) {
@@ -142,10 +164,6 @@ export function searchCandidates(
     }
   }
 
-  for (const limit of COST_LIMITS) {
-    costLimit = Math.min(limit, getBestCost() + minMargin);
-    visitNode(ROOT_NODE, 0, 0, 0);
-    if (candidates.length === CANDIDATE_COUNT || getBestCost() + minMargin <= limit) break;
-  }
+  visitNode(ROOT_NODE, 0, 0, 0);
   return candidates;
 }
