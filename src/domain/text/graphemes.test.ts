@@ -15,6 +15,7 @@ test.each([
   ['hello ', ' '],
   ['a 1️⃣', '1️⃣'],
   ['👋🏿🇺🇸🇮🇳', '🇮🇳'],
+  [`a${'🇺🇸'.repeat(20)}🇮🇳`, '🇮🇳'],
 ])('the last grapheme of %j is %j', (text, expected) => {
   expect(getLastGrapheme(text)).toBe(expected);
 });

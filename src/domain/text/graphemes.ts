@@ -1,4 +1,4 @@
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes, countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export { countGraphemes };
 
@@ -21,8 +21,6 @@ export function exceedsLength(text: string, maxLength: number): boolean {
 
 /** Returns the last grapheme of `text`, or `''` if `text` is empty. */
 export function getLastGrapheme(text: string): string {
-  // A boundary depends on the preceding characters (flags pair up from the left), so
-  // segmentation starts at the last space, which always starts a grapheme.
-  const lastWord = text.slice(Math.max(0, text.lastIndexOf(' ')));
-  return [...splitGraphemes(lastWord)].at(-1) ?? '';
+  // Flags pair up from the left. The limit is a whole number of flags, so none is cut in half.
+  return collectGraphemes(text.slice(-MAX_GRAPHEME_CODE_UNITS)).at(-1) ?? '';
 }

@@ -44,20 +44,10 @@ interface BoxTextProps {
   maxLineCount: number;
 }
 
-/** Draws the text and the caret of `box`. A tap moves the caret to the end of a word. */
-export function BoxText({ box, label, placeholder, maxLineCount }: BoxTextProps): ReactElement {
+/** The part that renders at each keystroke. A tap moves the caret to the end of a word. */
+function BoxContent({ box, label, placeholder }: Omit<BoxTextProps, 'maxLineCount'>): ReactElement {
   const { typing } = useSession();
   const { text, cursor } = useStore(box.store);
-  const scrollRef = useRef<ScrollView>(null);
-  const [contentHeight, setContentHeight] = useState(0);
-  const maxHeight = maxLineCount * LINE_HEIGHT;
-
-  // The caret's position on screen is unknown, so its share of the text stands in for it.
-  const scrollOffset = Math.max(0, contentHeight - maxHeight) * (cursor / (text.length || 1));
-  useEffect(
-    () => scrollRef.current?.scrollTo({ y: scrollOffset, animated: false }),
-    [scrollOffset],
-  );
 
   const pressWord = useCallback(
     (word: TextSlice): void => {
@@ -78,25 +68,46 @@ export function BoxText({ box, label, placeholder, maxLineCount }: BoxTextProps)
   }
 
   return (
+    <Pressable
+      testID="box-text"
+      aria-label={text ? `${label}: ${text}` : label}
+      onPress={() => typing.finishWord(() => box.setCursor(box.getText().length))}
+    >
+      <AppText variant="message" color={text ? 'foreground' : 'muted'} aria-hidden>
+        {renderChunks({ text: text.slice(0, cursor), start: 0 })}
+        {CARET}
+        {text
+          ? renderChunks({ text: text.slice(cursor), start: cursor - text.length })
+          : placeholder}
+      </AppText>
+    </Pressable>
+  );
+}
+
+/** Draws the text and the caret of `box`, and scrolls to keep the caret in view. */
+export function BoxText({ maxLineCount, ...contentProps }: BoxTextProps): ReactElement {
+  const { box, placeholder } = contentProps;
+  const scrollRef = useRef<ScrollView>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const maxHeight = maxLineCount * LINE_HEIGHT;
+  const direction = useStore(box.store, ({ text }) => getTextDirection(text || placeholder));
+  // The caret's position on screen is unknown, so its share of the text stands in for it.
+  const scrollOffset = useStore(box.store, ({ text, cursor }) =>
+    Math.round(Math.max(0, contentHeight - maxHeight) * (cursor / (text.length || 1))),
+  );
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
+  return (
     <ScrollView
       ref={scrollRef}
-      style={{ maxHeight, direction: getTextDirection(text || placeholder) }}
+      style={{ maxHeight, direction }}
       keyboardShouldPersistTaps="always"
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
-      <Pressable
-        testID="box-text"
-        aria-label={text ? `${label}: ${text}` : label}
-        onPress={() => typing.finishWord(() => box.setCursor(box.getText().length))}
-      >
-        <AppText variant="message" color={text ? 'foreground' : 'muted'} aria-hidden>
-          {renderChunks({ text: text.slice(0, cursor), start: 0 })}
-          {CARET}
-          {text
-            ? renderChunks({ text: text.slice(cursor), start: cursor - text.length })
-            : placeholder}
-        </AppText>
-      </Pressable>
+      <BoxContent {...contentProps} />
     </ScrollView>
   );
 }

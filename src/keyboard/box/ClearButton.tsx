@@ -1,15 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 
 import { useSession } from '../session/sessionContext';
 
-export const ClearButton = memo(function ClearButton({
-  isDisabled,
-}: {
-  isDisabled: boolean;
-}): ReactElement {
+export function ClearButton({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { t } = useTranslation();
   const { message } = useSession();
   return (
@@ -22,4 +18,4 @@ export const ClearButton = memo(function ClearButton({
       onPress={message.clearBox}
     />
   );
-});
+}
