@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/contexts/theme';
+
+interface HighlightProps {
+  borderRadius: number;
+  opacity: number;
+}
+
 /** Tints its parent towards the text color, which is visible in light and dark themes alike. */
-export function Highlight({ className }: { className: string }): ReactElement {
-  return <View className={`absolute inset-0 bg-foreground ${className}`} />;
+export function Highlight(style: HighlightProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      cssInterop={false}
+      style={{ position: 'absolute', inset: 0, backgroundColor: colors.foreground, ...style }}
+    />
+  );
 }

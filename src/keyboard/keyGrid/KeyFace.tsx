@@ -41,7 +41,7 @@ export function KeyFace({
     <View
       className={`flex-1 items-center justify-center rounded-lg ${BACKGROUND_CLASSES[variant]}`}
     >
-      {isPressed && <Highlight className="rounded-lg opacity-20" />}
+      {isPressed && <Highlight borderRadius={8} opacity={0.2} />}
       {icon && (
         <Icon
           name={icon}
@@ -62,7 +62,7 @@ export function KeyFace({
         <KeyLabel
           label={label}
           fontSize={fontSize ?? FUNCTION_FONT_SIZE}
-          className={fontSize === undefined ? 'font-semibold text-foreground' : 'text-foreground'}
+          isBold={fontSize === undefined}
         />
       )}
       {hint !== undefined && (

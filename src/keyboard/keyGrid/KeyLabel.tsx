@@ -1,30 +1,36 @@
-import { useMemo, type ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { useTheme } from '@/contexts/theme';
+import type { ColorToken } from '@/styles/colors';
 
 interface KeyLabelProps {
   label: string;
   fontSize: number;
-  className?: string;
+  color?: ColorToken;
+  isBold?: boolean;
 }
 
-/**
- * Uses the system font, which covers every script. The negative margins keep a glyph that is wider
- * than its key from being replaced with an ellipsis.
- */
+/** Uses the system font, which covers every script. */
 export function KeyLabel({
   label,
   fontSize,
-  className = 'text-foreground',
+  color = 'foreground',
+  isBold = false,
 }: KeyLabelProps): ReactElement {
-  // Shift changes every label, and a new `style` would make NativeWind resolve its classes again.
-  const style = useMemo(() => ({ fontSize }), [fontSize]);
+  const { colors } = useTheme();
   return (
     <Text
+      cssInterop={false}
       allowFontScaling={false}
-      className={`-mx-4 select-none self-stretch text-center ${className}`}
-      style={style}
+      style={[styles.label, { fontSize, color: colors[color], fontWeight: isBold ? '600' : '400' }]}
     >
       {label}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margins keep a glyph that is wider than its key from becoming an ellipsis.
+  label: { marginHorizontal: -16, alignSelf: 'stretch', textAlign: 'center', userSelect: 'none' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useTheme } from '@/contexts/theme';
 import type { KeyText } from '@/domain/layouts/key';
 import { POPUP_PADDING } from '@/domain/layouts/touch/alternatesPopup';
 import { clamp, getKeyBounds, type GridSize } from '@/domain/layouts/touch/gridGeometry';
@@ -26,10 +27,14 @@ interface PressOverlayProps {
 // Lengths are in dp.
 const CELL_HEIGHT = 40;
 const OVERLAY_HEIGHT = CELL_HEIGHT + 2 * POPUP_PADDING;
+const OVERLAY_RADIUS = 12;
 const PREVIEW_CELL_WIDTH = 38;
 const PREVIEW_LABEL_SCALE = 1.25;
 
-/** Displays the key preview or the long-press popup above the pressed key. */
+/**
+ * Displays the key preview or the long-press popup above the pressed key. It mounts at each press,
+ * so it and its parts use plain styles: NativeWind would resolve their classes every time.
+ */
 export function PressOverlay({
   tracker,
   size,
@@ -39,6 +44,7 @@ export function PressOverlay({
   showsKeyPreviews,
   isUnderPlainBar,
 }: PressOverlayProps): ReactElement | null {
+  const { colors } = useTheme();
   const { pressedKey, popup } = useStore(tracker.feedback);
   if (pressedKey?.type !== 'text' || (!popup && !showsKeyPreviews)) return null;
 
@@ -54,8 +60,12 @@ export function PressOverlay({
     <View
       testID={popup ? 'alternates-popup' : 'preview-popup'}
       aria-hidden
-      className="absolute flex-row rounded-xl bg-letter-key"
+      cssInterop={false}
       style={{
+        position: 'absolute',
+        flexDirection: 'row',
+        borderRadius: OVERLAY_RADIUS,
+        backgroundColor: colors.letterKey,
         left: clamp(cellsLeft - POPUP_PADDING, 0, size.width - width),
         top: Math.max(-maxOverhang, keyBounds.top - OVERLAY_HEIGHT),
         height: OVERLAY_HEIGHT,
@@ -63,7 +73,7 @@ export function PressOverlay({
         boxShadow: '0 3px 12px rgba(0, 0, 0, 0.4)',
       }}
     >
-      <Highlight className="rounded-xl opacity-10" />
+      <Highlight borderRadius={OVERLAY_RADIUS} opacity={0.1} />
       {cells.map((cell, index) => {
         const label = isShifted ? cell.shiftedLabel : cell.label;
         const isSelected = index === popup?.selectedIndex;
@@ -76,13 +86,18 @@ export function PressOverlay({
         return (
           <View
             key={cell.text}
-            className={`justify-center rounded-lg ${isSelected ? 'bg-primary' : ''}`}
-            style={{ width: cellWidth }}
+            cssInterop={false}
+            style={{
+              width: cellWidth,
+              justifyContent: 'center',
+              borderRadius: 8,
+              backgroundColor: isSelected ? colors.primary : undefined,
+            }}
           >
             <KeyLabel
               label={label}
               fontSize={popup ? fontSize : fontSize * PREVIEW_LABEL_SCALE}
-              className={isSelected ? 'text-on-primary' : 'text-foreground'}
+              color={isSelected ? 'onPrimary' : 'foreground'}
             />
           </View>
         );

@@ -9,7 +9,7 @@ import { useKeyboardState, useSession } from '../session/sessionContext';
 import { CandidateButton } from './CandidateButton';
 
 /** The row renders at each keystroke. The rest of the candidates are in the expanded panel. */
-const ROW_CANDIDATE_COUNT = 10;
+const ROW_CANDIDATE_COUNT = 8;
 const ROW_STYLE = { direction: 'ltr' } as const;
 
 export function CandidateRow(): ReactElement {
