@@ -16,14 +16,15 @@ async function expectFieldText(page: Page, expectedText: string) {
     .toBe(expectedText);
 }
 
-/** Returns the labels whose text is wider than the visible part of their key. */
+/** Returns the labels whose text extends past the visible part of their key. */
 function findOverflowingLabels(page: Page) {
   return page.getByTestId('key-grid').evaluate((grid) =>
     [...grid.querySelectorAll('[role=button] > * > [dir]')].flatMap((label) => {
       const range = document.createRange();
       range.selectNodeContents(label);
-      const keyWidth = label.parentElement?.getBoundingClientRect().width ?? 0;
-      return range.getBoundingClientRect().width > keyWidth ? [label.textContent] : [];
+      const text = range.getBoundingClientRect();
+      const key = label.parentElement!.getBoundingClientRect();
+      return text.left < key.left || text.right > key.right ? [label.textContent] : [];
     }),
   );
 }
@@ -64,7 +65,7 @@ test('keys keep their order in a right-to-left interface', async ({ page }) => {
   expect((await getKeyCenter(page, 'q')).x).toBeLessThan((await getKeyCenter(page, 'p')).x);
 });
 
-test('no label is wider than its key at 320 dp', async ({ page }) => {
+test('every label lies within its key at 320 dp', async ({ page }) => {
   test.slow();
   await page.setViewportSize({ width: 320, height: 640 });
   await openKeyGrid(page);

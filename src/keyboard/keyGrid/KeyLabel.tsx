@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useTheme } from '@/contexts/theme';
 import type { ColorToken } from '@/styles/colors';
@@ -23,14 +23,18 @@ export function KeyLabel({
     <Text
       cssInterop={false}
       allowFontScaling={false}
-      style={[styles.label, { fontSize, color: colors[color], fontWeight: isBold ? '600' : '400' }]}
+      style={{
+        // The negative margins keep a glyph that is wider than its key from becoming an ellipsis.
+        marginHorizontal: -16,
+        alignSelf: 'stretch',
+        textAlign: 'center',
+        userSelect: 'none',
+        fontSize,
+        fontWeight: isBold ? '600' : '400',
+        color: colors[color],
+      }}
     >
       {label}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margins keep a glyph that is wider than its key from becoming an ellipsis.
-  label: { marginHorizontal: -16, alignSelf: 'stretch', textAlign: 'center', userSelect: 'none' },
-});
