@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { DirectionalText } from '@/components/DirectionalText';
 import { Icon } from '@/components/Icon';
+import { WarningLine } from '@/components/WarningLine';
 import { exceedsLength } from '@/domain/text/graphemes';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -23,12 +24,7 @@ export function ResultCard({ outcome }: { outcome: TranslationOutcome }): ReactE
   return (
     <View className="gap-2 rounded-2xl bg-tint px-4 py-3.5">
       {warnings.map((warning) => (
-        <View key={warning} className="flex-row items-center gap-1.5">
-          <Icon name="warning-outline" size={15} color="warning" />
-          <AppText variant="secondary" color="warning" className="flex-1">
-            {warning}
-          </AppText>
-        </View>
+        <WarningLine key={warning} warning={warning} />
       ))}
       <DirectionalText
         selectable

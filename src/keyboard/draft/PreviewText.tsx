@@ -6,12 +6,12 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { DirectionalText } from '@/components/DirectionalText';
 import { Icon } from '@/components/Icon';
+import { WarningLine } from '@/components/WarningLine';
 import { getTextDirection } from '@/domain/text/textDirection';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 
 import { useKeyboardState, useSession } from '../session/sessionContext';
 import type { ResultViewModel } from './useResultViewModel';
-import { WarningLine } from './WarningLine';
 
 const RESULT_LINE_HEIGHT = 22;
 const SECONDARY_LINE_HEIGHT = 18;

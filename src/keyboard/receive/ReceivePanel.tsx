@@ -9,10 +9,10 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Spinner } from '@/components/Spinner';
+import { WarningLine } from '@/components/WarningLine';
 
 import { useBanner } from '../banner/useBanner';
 import { ClearButton } from '../box/ClearButton';
-import { WarningLine } from '../draft/WarningLine';
 import { useMicrophoneButton } from '../voice/useMicrophoneButton';
 import { useReceiveViewModel, type ReceiveViewModel } from './useReceiveViewModel';
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
+/** A translation's warning, shown beside the result. */
 export function WarningLine({ warning }: { warning: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
