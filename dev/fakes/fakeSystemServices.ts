@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { millisecondsInDay } from 'date-fns/constants';
+import { sha256 } from 'js-sha256';
 
 import type { Clipboard } from '@/services/clipboard/clipboard';
 import type { Clock } from '@/services/clock/clock';
@@ -50,7 +49,7 @@ export class FakeCrypto implements Crypto {
   }
 
   async computeSha256(text: string): Promise<string> {
-    return bytesToHex(sha256(text));
+    return sha256(text);
   }
 }
 
