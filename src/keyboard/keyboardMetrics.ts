@@ -1,4 +1,3 @@
-import { isSensitiveField } from '@/domain/typing/field';
 import type { Settings } from '@/persistence/settingsSchema';
 
 import type { KeyboardSession } from './session/keyboardSession';
@@ -8,6 +7,8 @@ import { getNativeLayout } from './session/sessionLanguages';
 export const TOP_BAR_HEIGHT = 46;
 export const PLAIN_BAR_HEIGHT = 34;
 export const STRIP_HEIGHT = 36;
+/** One line of `AppText`'s `message` and `result` variants. */
+export const MESSAGE_LINE_HEIGHT = 22;
 
 const PORTRAIT = { rowHeight: 51, cardHeight: 106, stripHeight: STRIP_HEIGHT };
 /** The strip moves into the top bar, and the box and the preview share one row. */
@@ -23,15 +24,13 @@ export interface KeyboardMetrics {
   gridHeight: number;
   /** The box and the preview, with one line each. */
   cardHeight: number;
-  /** The strip and the grid. */
-  keysHeight: number;
   /** Everything under the top bar, which a panel fills. */
   bodyHeight: number;
 }
 
 export function selectKeyboardMetrics({ runtime, store }: KeyboardSession): KeyboardMetrics {
   const state = store.getState();
-  const { isLandscape, fieldType } = state.input;
+  const { isLandscape } = state.input;
   const { keyboardSize, hasNumberRow } = runtime.stores.settings.getState();
   const { rowHeight, cardHeight, stripHeight } = isLandscape ? LANDSCAPE : PORTRAIT;
 
@@ -39,8 +38,7 @@ export function selectKeyboardMetrics({ runtime, store }: KeyboardSession): Keyb
   const rowCount = getNativeLayout(runtime, state).rows.length + 1 + Number(hasNumberRow);
   const scaledRowCount = STANDARD_ROW_COUNT + (rowCount - STANDARD_ROW_COUNT) * EXTRA_ROW_SCALE;
   const gridHeight = Math.round(rowHeight * ROW_SCALES[keyboardSize] * scaledRowCount);
-  const keysHeight = gridHeight + (isSensitiveField(fieldType) ? 0 : stripHeight);
-  const bodyHeight = keysHeight + (state.mode === 'direct' ? 0 : cardHeight);
+  const bodyHeight = gridHeight + stripHeight + (state.mode === 'direct' ? 0 : cardHeight);
 
-  return { isLandscape, gridHeight, cardHeight, keysHeight, bodyHeight };
+  return { isLandscape, gridHeight, cardHeight, bodyHeight };
 }

@@ -1,7 +1,7 @@
 import { rankCandidates, type Candidate } from './searchCandidates';
+import { SUGGESTION_COUNT } from './speller';
 import type { GetWholeWordCost } from './wholeWordCost';
 
-export const SUGGESTION_COUNT = 3;
 /** Rare words are misspelled more often than frequent ones, which offsets part of their cost. */
 const WORD_COST_WEIGHT = 0.9;
 /** A word that is both unfinished and mistyped is less likely than its edit costs imply. */

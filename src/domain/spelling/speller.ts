@@ -1,5 +1,7 @@
+export const SUGGESTION_COUNT = 3;
+
 export interface SpellingResult {
-  /** At most three, best first, in the typed casing. May include the typed word itself. */
+  /** At most `SUGGESTION_COUNT`, best first, in the typed casing. May include the typed word itself. */
   suggestions: string[];
   /** The word that a space or punctuation should substitute, or null if none is certain. */
   autocorrection: string | null;

@@ -1,6 +1,7 @@
 import type { Composer } from '../composers/composer';
 import { getComposer } from '../composers/getComposer';
 import type { KeyboardLayout } from '../layouts/keyboardLayout';
+import { SUGGESTION_COUNT } from '../spelling/speller';
 import { getWordSeparator } from '../text/wordSpacing';
 import { createComposition, type Composition } from './composition';
 import type { TextTarget } from './textTarget';
@@ -41,7 +42,6 @@ type LastEdit =
   | { type: 'suggestion' }
   | { type: 'autocorrection'; typed: string; correction: string; separator: string };
 
-const SUGGESTION_COUNT = 3;
 const WORD_END_PATTERN = /^[ .,!?:;)"”»…،؟؛।]$/;
 /** After a period or a colon, these show that the word was the start of a link or an address. */
 const LINK_CONTINUATION_PATTERN = /^[\p{L}\p{N}/]/u;

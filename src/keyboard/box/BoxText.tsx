@@ -6,10 +6,9 @@ import { AppText } from '@/components/AppText';
 import { getTextDirection } from '@/domain/text/textDirection';
 import type { TextBox } from '@/domain/typing/textBox';
 
+import { MESSAGE_LINE_HEIGHT } from '../keyboardMetrics';
 import { useSession } from '../session/sessionContext';
 import { splitIntoChunks, splitIntoWords, type TextSlice } from './textChunks';
-
-const LINE_HEIGHT = 22;
 
 interface SliceProps extends TextSlice {
   onPressWord(word: TextSlice): void;
@@ -89,7 +88,7 @@ export function BoxText({ maxLineCount, ...contentProps }: BoxTextProps): ReactE
   const { box, placeholder } = contentProps;
   const scrollRef = useRef<ScrollView>(null);
   const [contentHeight, setContentHeight] = useState(0);
-  const maxHeight = maxLineCount * LINE_HEIGHT;
+  const maxHeight = maxLineCount * MESSAGE_LINE_HEIGHT;
   const direction = useStore(box.store, ({ text }) => getTextDirection(text || placeholder));
   // The caret's position on screen is unknown, so its share of the text stands in for it.
   const scrollOffset = useStore(box.store, ({ text, cursor }) =>

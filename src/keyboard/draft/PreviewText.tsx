@@ -10,10 +10,10 @@ import { WarningLine } from '@/components/WarningLine';
 import { getTextDirection } from '@/domain/text/textDirection';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 
+import { MESSAGE_LINE_HEIGHT } from '../keyboardMetrics';
 import { useKeyboardState, useSession } from '../session/sessionContext';
 import type { ResultViewModel } from './useResultViewModel';
 
-const RESULT_LINE_HEIGHT = 22;
 const SECONDARY_LINE_HEIGHT = 18;
 
 interface BackTranslationProps {
@@ -61,7 +61,7 @@ export function PreviewText({
   return (
     <View className={`flex-1 ${isLandscape ? '' : 'py-[3px]'}`}>
       <ScrollView
-        style={{ maxHeight: RESULT_LINE_HEIGHT * (isLandscape ? 1 : 3) }}
+        style={{ maxHeight: MESSAGE_LINE_HEIGHT * (isLandscape ? 1 : 3) }}
         keyboardShouldPersistTaps="always"
       >
         <DirectionalText

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { LIVE_DEBOUNCE_MS, MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { selectPhoneLanguage } from '@/contexts/runtimeSelectors';
 import { getMissingLanguages } from '@/domain/models/languageModel';
-import type { TranslationRequest } from '@/domain/translation/direction';
+import { getDefaultLanguages, type TranslationRequest } from '@/domain/translation/direction';
 import type { TranslationOutcome } from '@/domain/translation/translationTask';
 
 import { getMessageBox, type SessionCore } from './sessionCore';
@@ -108,12 +108,11 @@ export function createTranslationActions(core: SessionCore): TranslationActions 
   function loadModels(): void {
     const request = getCurrentRequest();
     if (!request || store.getState().mode === 'direct') return;
-    const { sourceLang, targetLang, direction } = request;
+    const { sourceLang, targetLang } = getDefaultLanguages(request);
     const source = sourceLang === 'auto' ? selectPhoneLanguage(runtime) : sourceLang;
-    const [from, to] =
-      direction === 'detectOrReverse' ? [targetLang, source] : [source, targetLang];
+    if (source === targetLang) return;
     // A missing model is reported by the first translation.
-    if (from !== to) runtime.services.translator.loadModels(from, to).catch(() => undefined);
+    runtime.services.translator.loadModels(source, targetLang).catch(() => undefined);
   }
 
   return {

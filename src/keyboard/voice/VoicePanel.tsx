@@ -7,9 +7,9 @@ import { getTextDirection } from '@/domain/text/textDirection';
 
 import { CharacterCounter } from '../box/CharacterCounter';
 import { TwoRowCard } from '../draft/TwoRowCard';
+import { MESSAGE_LINE_HEIGHT } from '../keyboardMetrics';
 import { useVoiceViewModel } from './useVoiceViewModel';
 
-const LINE_HEIGHT = 22;
 const STOP_BUTTON_SIZE = 76;
 
 function LevelRing({ size, opacity }: { size: number; opacity: number }): ReactElement {
@@ -33,7 +33,7 @@ export function VoicePanel(): ReactElement {
         ref={scrollRef}
         className="my-[9px] flex-1"
         style={{
-          maxHeight: LINE_HEIGHT * (isLandscape ? 1 : 2),
+          maxHeight: MESSAGE_LINE_HEIGHT * (isLandscape ? 1 : 2),
           direction: getTextDirection(settledText + partialText),
         }}
         keyboardShouldPersistTaps="always"
